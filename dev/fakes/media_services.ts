@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/services/media_services';
+
+export function createFakeMediaServices(): MediaServices {
+  return {};
+}

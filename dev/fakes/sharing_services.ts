@@ -1,0 +1,5 @@
+import type { SharingServices } from '@/services/sharing_services';
+
+export function createFakeSharingServices(): SharingServices {
+  return {};
+}

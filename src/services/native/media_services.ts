@@ -1,0 +1,5 @@
+import type { MediaServices } from '../media_services';
+
+export function createNativeMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '../sharing_services';
+
+export function createNativeSharingServices(): SharingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TransferServices } from '../transfer_services';
+
+export function createNativeTransferServices(): TransferServices {
+  return {};
+}
