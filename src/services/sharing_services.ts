@@ -1,1 +1,7 @@
-export type SharingServices = Record<never, never>;
+import type { PasskeyService } from './passkey_service';
+import type { PushService } from './push_service';
+
+export interface SharingServices {
+  push: PushService;
+  passkeys: PasskeyService;
+}

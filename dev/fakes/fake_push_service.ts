@@ -1,0 +1,37 @@
+import type { Unsubscribe } from '@/services/core_services';
+import type { PushNotification, PushPermission, PushService } from '@/services/push_service';
+import type { PushDevice } from '@domain/push';
+
+export class FakePushService implements PushService {
+  permission: PushPermission = 'undetermined';
+  /** The user's answer to the permission prompt. */
+  promptResult: PushPermission = 'granted';
+  readonly device: PushDevice = {
+    platform: 'ios',
+    token: Math.random().toString(16).slice(2),
+    isSandbox: true,
+  };
+  private readonly listeners = new Set<(notification: PushNotification) => void>();
+
+  async getPermission(): Promise<PushPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<PushPermission> {
+    if (this.permission === 'undetermined') this.permission = this.promptResult;
+    return this.permission;
+  }
+
+  async register(): Promise<PushDevice> {
+    return this.device;
+  }
+
+  onNotification(listener: (notification: PushNotification) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emitNotification(notification: PushNotification): void {
+    for (const listener of this.listeners) listener(notification);
+  }
+}
