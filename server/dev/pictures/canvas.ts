@@ -1,0 +1,45 @@
+const SERIF_FONT = "'Noto Serif', Georgia, 'DejaVu Serif', serif";
+
+function escapeXml(text: string): string {
+  return text.replace(/[<>&"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** Cycles through `options`, so that neighbouring items differ. */
+export function pickOption<Option>(options: readonly [Option, ...Option[]], index: number): Option {
+  return options[index % options.length] ?? options[0];
+}
+
+export function repeatShape(count: number, drawShape: (index: number) => string): string {
+  return Array.from({ length: count }, (_, index) => drawShape(index)).join('');
+}
+
+/** Centred bold serif text; `y` is the baseline. */
+export function drawText(text: string, y: number, fontSize: number, fill: string): string {
+  return `<text y="${y}" font-size="${fontSize}" fill="${fill}" font-family="${SERIF_FONT}"
+    font-weight="700" text-anchor="middle">${escapeXml(text)}</text>`;
+}
+
+/** Text along the top of a circle, placed by character because librsvg has no `textPath`. */
+export function drawArcText(text: string, radius: number, fontSize: number, fill: string): string {
+  const degreesPerCharacter = ((fontSize * 0.86) / radius) * (180 / Math.PI);
+  return [...text]
+    .map((character, index) => {
+      const angle = (index - (text.length - 1) / 2) * degreesPerCharacter;
+      return `<g transform="rotate(${angle})">${drawText(character, -radius, fontSize, fill)}</g>`;
+    })
+    .join('');
+}
+
+/** A softly lit square of 1000 units with its origin at the centre. */
+export function drawCanvas(backgroundColor: string, content: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000" viewBox="-500 -500 1000 1000">
+    <radialGradient id="light" cx="0.35" cy="0.25" r="0.95">
+      <stop offset="0" stop-color="#fff" stop-opacity="0.1"/>
+      <stop offset="1" stop-color="#000" stop-opacity="0.12"/>
+    </radialGradient>
+    <filter id="shadow" x="-20%" y="-20%" width="140%" height="140%"><feGaussianBlur stdDeviation="13"/></filter>
+    <rect x="-500" y="-500" width="1000" height="1000" fill="${backgroundColor}"/>
+    <rect x="-500" y="-500" width="1000" height="1000" fill="url(#light)"/>
+    ${content}
+  </svg>`;
+}
