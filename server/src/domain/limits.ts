@@ -28,11 +28,4 @@ export const MAX_SEARCH_RESULTS = 500;
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 export const TRASH_RETENTION_DAYS = 30;
 
-export const MAX_PHOTOS_PER_ITEM = 10;
-/** Pixels on the longer side of a stored photo. */
-export const MAX_PHOTO_DIMENSION = 2048;
-export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
-export const MAX_PHOTO_PIXELS = 100_000_000;
-export const MAX_PHOTO_UPLOAD_RETRIES = 3;
-
 export const MAX_IMPORT_BYTES = 100 * 1024 * 1024;

@@ -66,6 +66,7 @@ const TABLES = `
     barcode_key TEXT,
     tag_keys TEXT NOT NULL,
     sort_values TEXT NOT NULL,
+    folded_values TEXT NOT NULL,
     search_text TEXT NOT NULL
   );
   -- Covers every sort of one container without reading the table.
@@ -84,6 +85,7 @@ const TABLES = `
     field_id TEXT NOT NULL,
     item_row_id INTEGER NOT NULL,
     value NOT NULL,
+    folded_text TEXT,
     PRIMARY KEY (field_id, item_row_id)
   ) WITHOUT ROWID;
 
@@ -123,8 +125,8 @@ function defineTriggers(name: string, columns: string[], addRow: string, removeR
 const VALUE_TRIGGERS = defineTriggers(
   'item_values',
   ['field_values'],
-  `INSERT INTO item_values SELECT key, new.row_id, value FROM json_each(new.field_values)
-    WHERE new.deleted_at IS NULL`,
+  `INSERT INTO item_values SELECT key, new.row_id, value, new.folded_values ->> fullkey
+    FROM json_each(new.field_values) WHERE new.deleted_at IS NULL`,
   `DELETE FROM item_values
     WHERE item_row_id = old.row_id AND field_id IN (SELECT key FROM json_each(old.field_values))`,
 );

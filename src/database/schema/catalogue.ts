@@ -86,12 +86,22 @@ export const items = sqliteTable('items', {
   tagKeys: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
   /** By field id: a number or a date as it is, and the natural sort key of a string. */
   sortValues: text({ mode: 'json' }).$type<FieldValues>().notNull(),
+  /** By field id: the folded text of each string value. */
+  foldedValues: text({ mode: 'json' }).$type<Record<string, string>>().notNull(),
   searchText: text().notNull(),
 });
 
 const { nameSortKey: containerSortKey, ...storedContainerColumns } = getTableColumns(containers);
-const { rowId, nameSortKey, barcodeKey, tagKeys, sortValues, searchText, ...storedItemColumns } =
-  getTableColumns(items);
+const {
+  rowId,
+  nameSortKey,
+  barcodeKey,
+  tagKeys,
+  sortValues,
+  foldedValues,
+  searchText,
+  ...storedItemColumns
+} = getTableColumns(items);
 
 /** Selections that yield exactly a `Container` and an `Item`, without derived columns. */
 export const containerColumns = storedContainerColumns;
@@ -106,6 +116,7 @@ export const itemValues = sqliteTable('item_values', {
   fieldId: text().notNull(),
   itemRowId: integer().notNull(),
   value: fieldValue().notNull(),
+  foldedText: text(),
 });
 
 export const itemTags = sqliteTable('item_tags', {
