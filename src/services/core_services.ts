@@ -1,6 +1,8 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { SqliteService } from './sqlite';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -61,6 +63,7 @@ export interface CoreServices {
   /** The keychain or keystore. Keys may contain only letters, digits, `.`, `-` and `_`. */
   secureStorage: KeyValueStorage;
   settingsStorage: KeyValueStorage;
+  sqlite: SqliteService;
   network: NetworkService;
   appState: AppStateService;
   /** Returns a random UUID. */

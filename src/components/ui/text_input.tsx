@@ -1,0 +1,48 @@
+import { createContext, type ReactElement, type Ref, use } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import { useServices } from '@/hooks/use_services';
+import { createStyles } from '@/theme/create_styles';
+import { useTheme } from '@/theme/theme';
+import { fonts, MIN_TOUCH_SIZE, typography } from '@/theme/tokens';
+
+export const IsInSheetContext = createContext(false);
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
+/** A themed input without a frame. Inside a sheet, it keeps the sheet above the keyboard. */
+export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const { SheetTextInput } = useServices();
+  const Input = use(IsInSheetContext) ? SheetTextInput : NativeTextInput;
+  return (
+    <Input
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.text}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={2}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  input: {
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    // The frame around the input shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
