@@ -1,1 +1,8 @@
-export type MediaServices = Record<never, never>;
+import type { CameraService } from './camera_service';
+import type { PhotoFileService, PhotoLibraryService } from './photo_services';
+
+export interface MediaServices {
+  camera: CameraService;
+  photoLibrary: PhotoLibraryService;
+  photoFiles: PhotoFileService;
+}
