@@ -1,0 +1,44 @@
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { items } from '../schema/catalogue';
+
+/** A whole collection, or the subtree of `containerId`. */
+export interface ItemScope {
+  collectionId: string;
+  containerId?: string;
+}
+
+/** `IN` with one JSON parameter, since SQLite limits the number of parameters of a statement. */
+export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** A subquery of `containerId` and its descendants outside the trash. UNION ends on a cycle. */
+export function selectSubtreeIds(containerId: string): SQL {
+  return sql`(
+    WITH RECURSIVE subtree(id) AS (
+      SELECT ${containerId}
+      UNION
+      SELECT child.id FROM subtree
+      JOIN containers child ON child.parent_id = subtree.id AND child.deleted_at IS NULL
+    )
+    SELECT id FROM subtree
+  )`;
+}
+
+/** The id of the scope's container, or `null` when the scope is the whole collection. */
+export function getSubtreeRootId({ collectionId, containerId }: ItemScope): string | null {
+  return containerId === undefined || containerId === collectionId ? null : containerId;
+}
+
+/** Matches the scope's items that are not in the trash. */
+export function isInScope(scope: ItemScope): SQL | undefined {
+  const subtreeRootId = getSubtreeRootId(scope);
+  return and(
+    eq(items.collectionId, scope.collectionId),
+    isNull(items.deletedAt),
+    subtreeRootId === null
+      ? undefined
+      : sql`${items.containerId} IN ${selectSubtreeIds(subtreeRootId)}`,
+  );
+}
