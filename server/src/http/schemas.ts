@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { ERROR_STATUSES, type ErrorCode } from '../domain/error_codes.ts';
+
+const MAX_EMAIL_LENGTH = 254;
+
+/** Lowercase, because ids are also compared as strings and used as JSON keys. */
+export const idSchema = z.guid().lowercase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH)
+  .check(z.email({ pattern: z.regexes.html5Email }));
+export const noContentSchema = z.undefined().describe('No content');
+
+/** Text that PostgreSQL can store: no NUL character, and U+FFFD in place of a lone surrogate. */
+export const textSchema = z
+  .string()
+  .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
+  .overwrite((text) => text.toWellFormed());
+
+export const errorSchema = z
+  .object({
+    code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+    message: z.string(),
+    details: z.record(z.string(), z.unknown()).optional(),
+  })
+  .meta({ id: 'Error' });

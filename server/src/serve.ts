@@ -1,0 +1,17 @@
+import closeWithGrace from 'close-with-grace';
+import type { App } from './area.ts';
+import { closeDatabase } from './database/connection.ts';
+import { startJobRunner } from './jobs/runner.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** Listens and runs jobs. On SIGINT or SIGTERM, it finishes the requests and jobs in progress. */
+export async function serve(app: App, address: { host: string; port: number }): Promise<void> {
+  const runner = await startJobRunner(app.context);
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
+    if (err) app.log.error({ err }, 'stopping after an uncaught error');
+    await Promise.all([app.close(), runner.stop()]);
+    await closeDatabase(app.context.database);
+  });
+  await app.listen(address);
+}
