@@ -27,7 +27,7 @@ export function selectSubtreeIds(containerId: string): SQL {
 }
 
 /** The id of the scope's container, or `null` when the scope is the whole collection. */
-export function getSubtreeRootId({ collectionId, containerId }: ItemScope): string | null {
+function getSubtreeRootId({ collectionId, containerId }: ItemScope): string | null {
   return containerId === undefined || containerId === collectionId ? null : containerId;
 }
 
@@ -41,4 +41,14 @@ export function isInScope(scope: ItemScope): SQL | undefined {
       ? undefined
       : sql`${items.containerId} IN ${selectSubtreeIds(subtreeRootId)}`,
   );
+}
+
+/** Limits a derived table of one collection to the scope, by its column of item row ids. */
+export function hasItemInScope(itemRowId: SQLWrapper, scope: ItemScope): SQL | undefined {
+  const subtreeRootId = getSubtreeRootId(scope);
+  if (subtreeRootId === null) return undefined;
+  return sql`+${itemRowId} IN (
+    SELECT row_id FROM items
+    WHERE container_id IN ${selectSubtreeIds(subtreeRootId)} AND deleted_at IS NULL
+  )`;
 }
