@@ -150,6 +150,19 @@ CREATE TABLE "tags" (
 	"key" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "barcode_lookups" (
+	"product_key" text NOT NULL,
+	"source_name" text NOT NULL,
+	"product" jsonb,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "barcode_lookups_product_key_source_name_pk" PRIMARY KEY("product_key","source_name")
+);
+--> statement-breakpoint
+CREATE TABLE "barcode_source_pauses" (
+	"source_name" text PRIMARY KEY NOT NULL,
+	"resumes_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "activities" (
 	"collection_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
