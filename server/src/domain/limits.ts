@@ -1,5 +1,6 @@
 /** The product's limits. Lengths count Unicode code points. */
 
+export const MAX_DISPLAY_NAME_LENGTH = 60;
 export const MAX_COLLECTION_NAME_LENGTH = 80;
 export const MAX_CONTAINER_NAME_LENGTH = 120;
 export const MAX_ITEM_NAME_LENGTH = 120;
