@@ -17,6 +17,7 @@ export type ItemPrefill = Partial<ItemContent> & { imageUrl?: string; attributio
 
 /** The subset of a collection that Search opens on, such as the items of one chart bar. */
 export interface SearchPreset {
+  text?: string;
   containerId?: string;
   tags?: string[];
   fieldValue?: { fieldId: string; value: string | number | null };
