@@ -1,0 +1,52 @@
+import { isAxiosError } from 'axios';
+import { z } from 'zod';
+
+export const NETWORK_ERROR_CODE = 'network_error';
+
+/** A failed request. `status` is 0 when no response came, or the response was not the API's. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly details: Record<string, unknown> = {},
+    /** The delay that the `Retry-After` header asks for. */
+    readonly retryAfterMs = 0,
+  ) {
+    super(message);
+  }
+}
+
+export function createNetworkError(message: string): ApiError {
+  return new ApiError(0, NETWORK_ERROR_CODE, message);
+}
+
+export function hasStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+});
+
+/** An error page from a proxy or a captive portal becomes a network error, whatever its status. */
+export function toApiError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const { response } = error;
+  const body = errorBodySchema.safeParse(response?.data).data;
+  if (!response || !body) return createNetworkError(error.message);
+
+  const retryAfterMs = (Number(response.headers['retry-after']) || 0) * 1000;
+  return new ApiError(response.status, body.code, body.message, body.details, retryAfterMs);
+}
+
+/** Throws a network error unless `body` has the shape that the API sends. */
+export function parseResponse<Output>(schema: z.ZodType<Output>, body: unknown): Output {
+  const result = schema.safeParse(body);
+  if (!result.success) throw createNetworkError(`Unexpected response: ${result.error.message}`);
+  return result.data;
+}

@@ -1,0 +1,70 @@
+import { type Column, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Queryable } from '../database';
+
+// Each helper passes its rows as one JSON parameter. A statement then crosses to native code once
+// and stays below SQLite's limit on parameters, whatever the row count.
+
+const ROWS_PER_STATEMENT = 2500;
+
+export function isOneOf(column: Column, values: readonly string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** The `ON CONFLICT` clause that overwrites `properties` of the row with the same `id`. */
+export function overwriteOnConflict(properties: readonly string[]): SQL {
+  const assignments = properties
+    .filter((property) => property !== 'id')
+    .map(toSnakeCase)
+    .map((column) => `${column} = excluded.${column}`);
+  return sql.raw(`ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`);
+}
+
+async function runInBatches<Row>(
+  rows: readonly Row[],
+  properties: readonly (keyof Row)[],
+  runStatement: (tuplesJson: string) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const tuples = rows
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((row) => properties.map((property) => row[property]));
+    await runStatement(JSON.stringify(tuples));
+  }
+}
+
+export function insertRows<Row>(
+  transaction: Queryable,
+  table: SQLiteTable,
+  properties: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+  conflictClause: SQL = sql``,
+): Promise<void> {
+  const columns = sql.raw(properties.map(toSnakeCase).join(', '));
+  const values = sql.raw(properties.map((_property, index) => `value ->> ${index}`).join(', '));
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
+  return runInBatches(rows, properties, (tuplesJson) =>
+    transaction.run(sql`
+      INSERT INTO ${table} (${columns})
+      SELECT ${values} FROM json_each(${tuplesJson}) WHERE true ${conflictClause}`),
+  );
+}
+
+/** Sets `properties` of the existing rows that have the ids of `rows`. */
+export function updateRows<Row extends { id: string }>(
+  transaction: Queryable,
+  table: SQLiteTable,
+  properties: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<void> {
+  const assignments = properties.map(
+    (property, index) => `${toSnakeCase(property)} = tuple.value ->> ${index + 1}`,
+  );
+  return runInBatches(rows, ['id', ...properties], (tuplesJson) =>
+    transaction.run(sql`
+      UPDATE ${table} SET ${sql.raw(assignments.join(', '))}
+      FROM json_each(${tuplesJson}) AS tuple WHERE ${table}.id = tuple.value ->> 0`),
+  );
+}
