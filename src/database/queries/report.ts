@@ -21,7 +21,7 @@ export interface ReportSection<Row> {
 export async function readReportSections<Row>(
   reader: Queryable,
   containerId: string,
-  toRow: (item: Item) => Row,
+  toRow: (item: Item) => Promise<Row>,
 ): Promise<ReportSection<Row>[]> {
   const containers = await readContainersInTreeOrder(reader, containerId, 'item_count');
   const containerIds = containers.map((container) => container.containerId);
@@ -35,7 +35,7 @@ export async function readReportSections<Row>(
   for (let start = 0; start < idRows.length; start += ITEM_BATCH_SIZE) {
     const itemIds = idRows.slice(start, start + ITEM_BATCH_SIZE).map(([id]) => id);
     for (const item of await readItemsByIds(reader, itemIds)) {
-      rowsByContainerId.get(item.containerId)?.push(toRow(item));
+      rowsByContainerId.get(item.containerId)?.push(await toRow(item));
     }
   }
   const paths = await readContainerPaths(reader, containerIds);
