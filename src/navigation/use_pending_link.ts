@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useServices } from '@/hooks/use_services';
+import type { Services } from '@/services/services';
 
 import { type LinkRoute, parseAppLink } from './app_links';
 
@@ -10,8 +10,7 @@ export interface PendingLink {
 }
 
 /** Holds the most recent link, from a cold start or from later, until it has been opened. */
-export function usePendingLink(): PendingLink {
-  const { links, serverUrl } = useServices();
+export function usePendingLink({ links, serverUrl }: Services): PendingLink {
   const [route, setRoute] = useState<LinkRoute | null>(null);
 
   useEffect(() => {

@@ -26,6 +26,8 @@ export interface DeviceLocale {
   languageTag: string;
   decimalSeparator: string;
   groupingSeparator: string;
+  /** The ISO 4217 code of the region's currency. */
+  currencyCode?: string;
   /** The order of day, month and year in a typed date. */
   dateOrder: 'DMY' | 'MDY' | 'YMD';
 }

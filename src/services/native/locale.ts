@@ -6,11 +6,12 @@ import { DEFAULT_SEPARATORS } from '@domain/numbers';
 import type { DeviceLocale } from '../core_services';
 
 export function getDeviceLocale(): DeviceLocale {
-  const [{ languageTag, decimalSeparator, digitGroupingSeparator }] = getLocales();
+  const [{ languageTag, decimalSeparator, digitGroupingSeparator, currencyCode }] = getLocales();
   return {
     languageTag,
     decimalSeparator: decimalSeparator ?? DEFAULT_SEPARATORS.decimal,
     groupingSeparator: digitGroupingSeparator ?? DEFAULT_SEPARATORS.grouping,
+    currencyCode: currencyCode ?? undefined,
     dateOrder: getDateLayout(languageTag).order,
   };
 }

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import type { Field } from '@domain/model';
+import { validateField } from '@domain/validation';
+
+import { describeError } from '@/api/error_messages';
+import { confirm } from '@/components/ui/dialogs';
+import { showErrorToast } from '@/components/ui/toast';
+import { useUnsavedChangesGuard } from '@/components/ui/use_unsaved_changes_guard';
+import type { Change, FieldProperties } from '@/database/change';
+import { countFieldValues } from '@/database/queries/field_values';
+import { pickChangedProperties } from '@/hooks/changed_properties';
+import { createIssueResolver } from '@/hooks/issue_resolver';
+import { useChangeFieldType } from '@/hooks/use_change_field_type';
+import { useReader } from '@/hooks/use_database_query';
+import { useFormatters } from '@/hooks/use_formatters';
+import { useServices } from '@/hooks/use_services';
+import { useSubmitChange } from '@/hooks/use_submit_change';
+import type { FieldDefinition } from '@/templates/templates';
+
+const NEW_FIELD: FieldDefinition = {
+  label: '',
+  type: 'string',
+  format: '',
+  mandatory: false,
+  showInList: true,
+  searchable: true,
+};
+
+/** The field in the form, with the properties that it had when it was opened. */
+type OpenField = FieldDefinition & { id: string; isNew?: boolean };
+
+export interface FieldEditor {
+  form: UseFormReturn<FieldDefinition>;
+  openField: OpenField | null;
+  /** Saves the open field, and opens `field` only if that succeeded. */
+  switchToField: (field: OpenField | null) => Promise<void>;
+  addField: () => Promise<void>;
+  cancelEditing: () => void;
+  deleteOpenField: () => Promise<void>;
+  reorderField: (id: Field['id'], afterId: string | null) => void;
+}
+
+const resolver = createIssueResolver<FieldDefinition>(validateField);
+
+function getProperties(field: FieldDefinition): FieldProperties {
+  const { format, mandatory, showInList, searchable } = field;
+  return { label: field.label.trim(), format, mandatory, showInList, searchable };
+}
+
+export function useFieldEditor(collectionId: string): FieldEditor {
+  const { createId } = useServices();
+  const { formatCount } = useFormatters();
+  const reader = useReader();
+  const submit = useSubmitChange();
+  const changeFieldType = useChangeFieldType(collectionId);
+  const form = useForm({ defaultValues: NEW_FIELD, resolver });
+  const [openField, setOpenField] = useState<OpenField | null>(null);
+  const { isDirty, isSubmitting } = form.formState;
+  useUnsavedChangesGuard(isDirty);
+
+  function showField(field: OpenField | null): void {
+    form.reset(field ? { type: field.type, ...getProperties(field) } : NEW_FIELD);
+    setOpenField(field);
+  }
+
+  /** Resolves to whether the change was stored. */
+  async function submitChange(change: Change): Promise<boolean> {
+    try {
+      await submit(collectionId, change);
+      return true;
+    } catch (error) {
+      showErrorToast(describeError(error));
+      return false;
+    }
+  }
+
+  async function saveField(field: OpenField, values: FieldDefinition): Promise<boolean> {
+    const { id } = field;
+    const { type } = values;
+    if (field.isNew) {
+      return submitChange({
+        kind: 'field.create',
+        id,
+        properties: { ...getProperties(values), type },
+      });
+    }
+    const refusal = type === field.type ? null : await changeFieldType(id, type);
+    if (refusal) {
+      form.setError('type', { message: refusal });
+      return false;
+    }
+    const properties = pickChangedProperties(getProperties(field), getProperties(values));
+    if (Object.keys(properties).length === 0) return true;
+    return submitChange({ kind: 'field.update', id, properties });
+  }
+
+  async function switchToField(nextField: OpenField | null): Promise<void> {
+    if (isSubmitting) return;
+    // An untouched new field is dropped in favour of another one, but "Save field" validates it.
+    const needsSaving = isDirty || (openField?.isNew && nextField === null);
+    if (!openField || !needsSaving) return showField(nextField);
+    let isSaved = false;
+    await form.handleSubmit(async (values) => {
+      isSaved = await saveField(openField, values);
+    })();
+    if (isSaved) showField(nextField);
+  }
+
+  async function deleteOpenField(): Promise<void> {
+    if (!openField) return;
+    const valueCount = await countFieldValues(reader, openField.id);
+    const isConfirmed = await confirm({
+      title: `Delete the field “${openField.label}”?`,
+      message:
+        valueCount === 0
+          ? 'No item has a value in this field.'
+          : `${formatCount(valueCount, 'value')} will be lost. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await submitChange({ kind: 'field.delete', id: openField.id }))) {
+      showField(null);
+    }
+  }
+
+  return {
+    form,
+    openField,
+    switchToField,
+    addField: () => switchToField({ ...NEW_FIELD, id: createId(), isNew: true }),
+    cancelEditing: () => showField(null),
+    deleteOpenField,
+    reorderField: (id, afterId) => void submitChange({ kind: 'field.reorder', id, afterId }),
+  };
+}
