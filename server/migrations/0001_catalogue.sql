@@ -54,7 +54,8 @@ CREATE TABLE "containers" (
 	"name" text NOT NULL,
 	"position" integer NOT NULL,
 	"revision" bigint NOT NULL,
-	"revised_by" uuid,
+	"session_id" uuid,
+	"other_session_revision" bigint DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"deletion_id" uuid
 );
@@ -121,7 +122,8 @@ CREATE TABLE "items" (
 	"updated_by" uuid,
 	"version" integer DEFAULT 1 NOT NULL,
 	"revision" bigint NOT NULL,
-	"revised_by" uuid,
+	"session_id" uuid,
+	"other_session_revision" bigint DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"deletion_id" uuid,
 	"field_values" jsonb NOT NULL,
@@ -237,7 +239,7 @@ CREATE INDEX "field_values_sort_index" ON "field_values" USING btree ("field_id"
 CREATE INDEX "item_tags_tag_id_index" ON "item_tags" USING btree ("tag_id");--> statement-breakpoint
 CREATE INDEX "items_collection_id_revision_id_index" ON "items" USING btree ("collection_id","revision","id");--> statement-breakpoint
 CREATE INDEX "items_collection_id_name_sort_key_index" ON "items" USING btree ("collection_id","name_sort_key");--> statement-breakpoint
-CREATE INDEX "items_container_id_position_index" ON "items" USING btree ("container_id","position");--> statement-breakpoint
+CREATE INDEX "items_container_id_position_deleted_at_index" ON "items" USING btree ("container_id","position","deleted_at");--> statement-breakpoint
 CREATE INDEX "items_deletion_id_index" ON "items" USING btree ("deletion_id") WHERE "items"."deletion_id" is not null;--> statement-breakpoint
 CREATE INDEX "items_search_text_index" ON "items" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "photos_item_id_index" ON "photos" USING btree ("item_id");--> statement-breakpoint

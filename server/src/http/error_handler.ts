@@ -32,12 +32,10 @@ function convertDatabaseError(error: unknown): ApiError | undefined {
 /** Converts an error that Fastify or one of its plugins raised about the request. */
 function convertRequestError(error: unknown): ApiError | undefined {
   if (hasZodFastifySchemaValidationErrors(error)) {
-    const issues = error.validation.slice(0, MAX_REPORTED_ISSUES).map((issue) => ({
-      path: issue.instancePath.slice(1).replaceAll('/', '.'),
-      message: issue.message,
-    }));
-    const summary = issues.map(({ path, message }) => `${path || 'request'}: ${message}`);
-    return new ApiError('invalid_request', summary.join('; '), { issues });
+    const summary = error.validation
+      .slice(0, MAX_REPORTED_ISSUES)
+      .map(({ instancePath, message }) => `${instancePath.slice(1) || 'request'}: ${message}`);
+    return new ApiError('invalid_request', summary.join('; '));
   }
   if (!(error instanceof Error && 'statusCode' in error)) return undefined;
   if (error.statusCode === 413) return new ApiError('payload_too_large', error.message);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ERROR_STATUSES, type ErrorCode } from '../domain/error_codes.ts';
+import { isStorableText } from '../domain/text.ts';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -14,11 +15,16 @@ export const emailSchema = z
   .check(z.email({ pattern: z.regexes.html5Email }));
 export const noContentSchema = z.undefined().describe('No content');
 
-/** Text that PostgreSQL can store: no NUL character, and U+FFFD in place of a lone surrogate. */
 export const textSchema = z
   .string()
-  .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
-  .overwrite((text) => text.toWellFormed());
+  .refine(isStorableText, 'Must not contain a NUL character or an unpaired surrogate');
+
+/** A query parameter that may be repeated. */
+export const textListSchema = z
+  .union([textSchema, z.array(textSchema)])
+  .transform((value) => [value].flat());
+
+export const reorderSchema = z.object({ afterId: idSchema.nullable() });
 
 export const errorSchema = z
   .object({

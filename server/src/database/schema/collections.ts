@@ -17,7 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { COLLECTION_COLORS, COLLECTION_ICONS, FIELD_TYPES, ROLES } from '../../domain/model.ts';
 import { users } from './accounts.ts';
-import { defineRevision, defineTimestamp } from './columns.ts';
+import { defineRevision, defineRevisionStamp, defineTimestamp } from './columns.ts';
 
 export const roleEnum = pgEnum('role', ROLES);
 export const fieldTypeEnum = pgEnum('field_type', FIELD_TYPES);
@@ -107,9 +107,7 @@ export const containers = pgTable(
     parentId: uuid().references((): AnyPgColumn => containers.id),
     name: text().notNull(),
     position: integer().notNull(),
-    revision: defineRevision(),
-    /** The session that made the change at `revision`. */
-    revisedBy: uuid(),
+    ...defineRevisionStamp(),
     deletedAt: defineTimestamp(),
     deletionId: uuid(),
   },

@@ -14,7 +14,7 @@ import {
 import type { FieldValues, Photo } from '../../domain/model.ts';
 import { users } from './accounts.ts';
 import { containers, defineCollectionId, fieldDefs } from './collections.ts';
-import { defineRevision, defineSortKey, defineTimestamp } from './columns.ts';
+import { defineRevisionStamp, defineSortKey, defineTimestamp } from './columns.ts';
 
 /**
  * A row holds a JSON copy of its values, tags and photos, so that reading an item needs no join.
@@ -38,9 +38,7 @@ export const items = pgTable(
     updatedAt: defineTimestamp().notNull().defaultNow(),
     updatedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     version: integer().notNull().default(1),
-    revision: defineRevision(),
-    /** The session that made the change at `revision`, which may be a drag or a photo. */
-    revisedBy: uuid(),
+    ...defineRevisionStamp(),
     deletedAt: defineTimestamp(),
     deletionId: uuid(),
     fieldValues: jsonb().$type<FieldValues>().notNull(),
@@ -54,7 +52,7 @@ export const items = pgTable(
   (table) => [
     index().on(table.collectionId, table.revision, table.id),
     index().on(table.collectionId, table.nameSortKey),
-    index().on(table.containerId, table.position),
+    index().on(table.containerId, table.position, table.deletedAt),
     index()
       .on(table.deletionId)
       .where(sql`${table.deletionId} is not null`),

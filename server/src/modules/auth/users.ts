@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { users } from '../../database/schema/index.ts';
+import { collections, users } from '../../database/schema/index.ts';
 import { requireFound } from '../../http/api_error.ts';
 import { type User, userColumns } from './sessions.ts';
 
@@ -21,5 +21,10 @@ export async function updateUser(
     .set(properties)
     .where(eq(users.id, userId))
     .returning(userColumns);
+  // The feed carries the owner's name, and devices pull only when the revision has advanced.
+  await executor
+    .update(collections)
+    .set({ revision: sql`${collections.revision} + 1` })
+    .where(eq(collections.ownerId, userId));
   return requireFound(user, `User ${userId}`);
 }

@@ -21,3 +21,15 @@ export function createWriteResponseSchema<Shape extends z.ZodRawShape>(
 ) {
   return z.union([entitySchema.extend(acknowledgementSchema.shape), acknowledgementSchema]);
 }
+
+/** The part of a route's schema that every write shares. */
+export const writeSchema = {
+  headers: writeHeadersSchema,
+  response: { 200: acknowledgementSchema },
+};
+
+export function createEntityWriteSchema<Shape extends z.ZodRawShape>(
+  entitySchema: z.ZodObject<Shape>,
+) {
+  return { ...writeSchema, response: { 200: createWriteResponseSchema(entitySchema) } };
+}

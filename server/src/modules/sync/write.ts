@@ -23,6 +23,7 @@ export interface ActivityEntry {
 /** A transaction that holds one collection's lock. */
 export interface Write {
   readonly transaction: Executor;
+  /** As it was when the lock was taken. Its `updatedAt` is the time of this write. */
   readonly collection: CollectionRow;
   /** The new revision, with which every changed row is stamped. */
   readonly revision: number;
@@ -123,7 +124,7 @@ async function endWrite(write: Write, author: Author, result: Acknowledgement): 
  * checks the epoch, a replay and the role, in that order; and then commits the work of `apply`
  * together with its acknowledgement. `apply` must query through `write.transaction` only.
  */
-export async function writeCollection<Entity extends object>(
+export async function writeCollection<Entity extends object | void>(
   context: Context,
   author: Author,
   target: WriteTarget,

@@ -11,8 +11,7 @@ import {
 } from '../../database/schema/index.ts';
 import type { Role } from '../../domain/model.ts';
 import type { Acknowledgement } from '../../domain/protocol.ts';
-
-export const REVISION_CHANNEL = 'collection_revision';
+import { REVISION_CHANNEL } from '../live/notifications.ts';
 
 const id = sql.placeholder('id');
 const userId = sql.placeholder('userId');
@@ -25,7 +24,7 @@ function defineLock(name: string, targetCollectionId: SQLWrapper) {
       .update(collections)
       .set({
         revision: sql`${collections.revision} + 1`,
-        updatedAt: sql`case when ${sql.placeholder('keepsUpdatedAt')} then ${collections.updatedAt} else now() end`,
+        updatedAt: sql`case when ${sql.placeholder('keepsUpdatedAt')} then ${collections.updatedAt} else greatest(${collections.updatedAt}, now()) end`,
       })
       .where(eq(collections.id, targetCollectionId))
       .returning()

@@ -1,0 +1,55 @@
+import { type Database, readSnapshot } from '../../database/connection.ts';
+import { authorize } from '../collections/access.ts';
+import { selectCollection, selectEpoch } from '../collections/reading.ts';
+import { encodeCursor, getPositionAfter, resolveCursor } from './cursor.ts';
+import {
+  readChangedContainers,
+  readChangedFields,
+  readChangedItems,
+  readTombstones,
+} from './feed_tables.ts';
+
+export interface FeedRequest {
+  userId: string;
+  collectionId: string;
+  cursor?: string;
+  /** Rows per table. */
+  limit: number;
+}
+
+/** Returns one page of changes as JSON text. The role check and all rows come from one snapshot. */
+export function readFeedPage(database: Database, request: FeedRequest): Promise<string> {
+  const { userId, collectionId, limit } = request;
+  return readSnapshot(database, async (snapshot) => {
+    const access = await authorize(snapshot, userId, collectionId, 'view');
+    const epoch = await selectEpoch(snapshot);
+    const cursor = resolveCursor(request.cursor, access, epoch);
+    const query = { snapshot, access, cursor, limit };
+    const containers = await readChangedContainers(query);
+    const items = await readChangedItems(query);
+    const tombstones = await readTombstones(query);
+    const tables = [containers, items, tombstones];
+
+    const { revision, itemCount } = access.collection;
+    const end = getPositionAfter(revision);
+    const page = {
+      collection: await selectCollection(snapshot, collectionId, userId),
+      role: access.role,
+      fields: await readChangedFields(query),
+      containers: containers.rows,
+      deletions: tables.flatMap((table) => table.deletions),
+      cursor: encodeCursor({
+        ...cursor,
+        fieldRevision: revision,
+        containers: containers.nextPosition ?? end,
+        items: items.nextPosition ?? end,
+        tombstones: tombstones.nextPosition ?? end,
+      }),
+      hasMore: tables.some((table) => table.nextPosition !== null),
+      revision,
+      epoch,
+      itemCount,
+    };
+    return `${JSON.stringify(page).slice(0, -1)},"items":${items.rows}}`;
+  });
+}
