@@ -2,13 +2,14 @@ import { create } from 'zustand';
 
 import type { UnsentPhoto } from '@/database/schema/photos';
 import type { PhotoDirectories } from '@/services/photo_services';
+import type { PhotoSync } from '@/sync/photos/photo_sync';
 
 /** What the photo components need from the signed-in account. */
 export interface PhotoAccess {
   directories: PhotoDirectories;
   /** The image source for a server-relative `path`. */
   getServerSource(path: string): { uri: string; headers: Record<string, string> };
-  retryUpload(photoId: string): Promise<void>;
+  sync: PhotoSync;
 }
 
 interface PhotoState {

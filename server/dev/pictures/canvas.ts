@@ -5,8 +5,11 @@ function escapeXml(text: string): string {
 }
 
 /** Cycles through `options`, so that neighbouring items differ. */
-export function pickOption<Option>(options: readonly [Option, ...Option[]], index: number): Option {
-  return options[index % options.length] ?? options[0];
+export function pickOption<Options extends readonly [unknown, ...unknown[]]>(
+  options: Options,
+  index: number,
+): Options[number] {
+  return options[index % options.length];
 }
 
 export function repeatShape(count: number, drawShape: (index: number) => string): string {

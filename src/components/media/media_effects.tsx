@@ -1,4 +1,7 @@
+import { usePhotoSync } from '@/hooks/use_photo_sync';
+
 /** Mounted once while a user is signed in. */
 export function MediaEffects(): null {
+  usePhotoSync();
   return null;
 }

@@ -20,7 +20,7 @@ export function describeUploadFailure(errorCode: string): string {
 
 export async function retryUploads(photoIds: string[]): Promise<void> {
   try {
-    for (const photoId of photoIds) await getPhotoAccess().retryUpload(photoId);
+    for (const photoId of photoIds) await getPhotoAccess().sync.retryUpload(photoId);
   } catch {
     showErrorToast('The upload could not be restarted. Try again.');
   }

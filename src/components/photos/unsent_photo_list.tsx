@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { describeError } from '@/api/error_messages';
+import { CardList } from '@/components/ui/card';
+import { confirm } from '@/components/ui/dialogs';
+import { IconButton } from '@/components/ui/icon_button';
+import { ListRow } from '@/components/ui/list_row';
+import { SectionLabel } from '@/components/ui/section_label';
+import { Text } from '@/components/ui/text';
+import { showErrorToast } from '@/components/ui/toast';
+import type { UnsentPhoto } from '@/database/schema/photos';
+import { getPhotoAccess, usePhotoStore } from '@/hooks/photo_store';
+import { useFormatters } from '@/hooks/use_formatters';
+import { useItem } from '@/hooks/use_items';
+import { createLocalPhoto } from '@/sync/photos/item_photos';
+import { createStyles } from '@/theme/create_styles';
+import { radius, spacing } from '@/theme/tokens';
+
+import { PhotoImage } from './photo_image';
+import { UnavailablePhoto, UploadWarningBadge } from './photo_placeholders';
+import { describeUploadFailure, retryUploads } from './upload_failure';
+
+const MAX_LISTED_PHOTOS = 20;
+
+async function discardPhoto(photoId: string): Promise<void> {
+  const isConfirmed = await confirm({
+    title: 'Discard this photo?',
+    message: 'It has not been uploaded, so it will be gone for good.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+  try {
+    if (isConfirmed) await getPhotoAccess().sync.discardPhoto(photoId);
+  } catch (error) {
+    showErrorToast(describeError(error));
+  }
+}
+
+function UnsentPhotoRow({ photo }: { photo: UnsentPhoto }): ReactElement {
+  const styles = useStyles();
+  const item = useItem(photo.collectionId, photo.itemId).data;
+  const problemCode = item === null ? 'not_found' : photo.errorCode;
+  const actions = (
+    <View style={styles.actions}>
+      {item && <IconButton icon="refresh" label="Retry" onPress={() => retryUploads([photo.id])} />}
+      <IconButton
+        icon="trash-can-outline"
+        label="Discard photo"
+        onPress={() => discardPhoto(photo.id)}
+      />
+    </View>
+  );
+  return (
+    <ListRow
+      title={item?.name ?? 'Photo'}
+      subtitle={problemCode ? describeUploadFailure(problemCode) : 'Waiting to upload'}
+      leading={
+        <View style={styles.thumbnail}>
+          <PhotoImage photo={createLocalPhoto(photo.id)} fallback={<UnavailablePhoto />} />
+          {problemCode ? <UploadWarningBadge /> : null}
+        </View>
+      }
+      trailing={problemCode ? actions : undefined}
+    />
+  );
+}
+
+/** The photos that exist only on this device, failed ones first. Renders nothing without any. */
+export function UnsentPhotoList(): ReactElement | null {
+  const styles = useStyles();
+  const { formatCount } = useFormatters();
+  const photos = usePhotoStore((state) => state.unsentPhotos);
+  if (photos.length === 0) return null;
+
+  const listedPhotos = [
+    ...photos.filter((photo) => photo.errorCode),
+    ...photos.filter((photo) => !photo.errorCode),
+  ].slice(0, MAX_LISTED_PHOTOS);
+  return (
+    <View style={styles.section}>
+      <SectionLabel>{`${formatCount(photos.length, 'photo')} to upload`}</SectionLabel>
+      <CardList>
+        {listedPhotos.map((photo) => (
+          <UnsentPhotoRow key={photo.id} photo={photo} />
+        ))}
+      </CardList>
+      {photos.length > MAX_LISTED_PHOTOS && (
+        <Text variant="caption" color="textSecondary">
+          {`The first ${MAX_LISTED_PHOTOS} are listed.`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  section: { gap: spacing.sm },
+  actions: { flexDirection: 'row', marginRight: -spacing.sm },
+  thumbnail: {
+    width: 48,
+    height: 48,
+    borderRadius: radius.small,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceVariant,
+  },
+}));
