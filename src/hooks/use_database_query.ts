@@ -8,7 +8,7 @@ import {
 import type { DataChange } from '@/database/data_change';
 import type { Queryable } from '@/database/database';
 
-import { useSession } from './use_session';
+import { useDatabase } from './use_database';
 
 /** SQLite answers without a network, and a result stays fresh until a `DataChange` affects it. */
 export const DATABASE_QUERY_OPTIONS = {
@@ -30,7 +30,7 @@ export interface DatabaseQueryOptions {
 
 /** For reads outside a query, such as the ids of "select all". */
 export function useReader(): Queryable {
-  return useSession().database.reader;
+  return useDatabase().reader;
 }
 
 /** A read of the device database that `useQueryRefresh` repeats after a change that affects it. */

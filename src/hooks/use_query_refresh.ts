@@ -12,7 +12,7 @@ import { type ItemPage, readItemsByIds } from '@/database/queries/items';
 import type { Item } from '@domain/model';
 import { indexById } from '@domain/tree';
 
-import { useSession } from './use_session';
+import { useDatabase } from './use_database';
 
 interface RefreshMeta extends Record<string, unknown> {
   collectionId?: string;
@@ -92,7 +92,7 @@ export function subscribeToRefreshes(database: Database, queryClient: QueryClien
 
 /** Mount it once while signed in. */
 export function useQueryRefresh(): void {
-  const { database } = useSession();
+  const database = useDatabase();
   const queryClient = useQueryClient();
   useEffect(() => subscribeToRefreshes(database, queryClient), [database, queryClient]);
 }
