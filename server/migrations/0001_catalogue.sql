@@ -1,5 +1,6 @@
 CREATE TYPE "public"."field_type" AS ENUM('string', 'number', 'date');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('READ', 'WRITE', 'ADMIN', 'OWNER');--> statement-breakpoint
+CREATE TYPE "public"."invite_status" AS ENUM('pending', 'accepted', 'revoked');--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -165,6 +166,55 @@ CREATE TABLE "barcode_source_pauses" (
 	"resumes_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "hidden_owners" (
+	"user_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	CONSTRAINT "hidden_owners_user_id_owner_id_pk" PRIMARY KEY("user_id","owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"collection_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"status" "invite_status" DEFAULT 'pending' NOT NULL,
+	"invited_by" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"challenge" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "passkeys_credentialId_unique" UNIQUE("credential_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"platform" text NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "watcher_notifications" (
+	"collection_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "watcher_notifications_collection_id_user_id_pk" PRIMARY KEY("collection_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "activities" (
 	"collection_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
@@ -221,6 +271,15 @@ ALTER TABLE "items" ADD CONSTRAINT "items_updated_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "photos" ADD CONSTRAINT "photos_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tags" ADD CONSTRAINT "tags_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_owners" ADD CONSTRAINT "hidden_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_owners" ADD CONSTRAINT "hidden_owners_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watcher_notifications" ADD CONSTRAINT "watcher_notifications_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watcher_notifications" ADD CONSTRAINT "watcher_notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -245,4 +304,10 @@ CREATE INDEX "items_search_text_index" ON "items" USING gin ("search_text" gin_t
 CREATE INDEX "photos_item_id_index" ON "photos" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "photos_collection_id_index" ON "photos" USING btree ("collection_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tags_collection_id_key_index" ON "tags" USING btree ("collection_id","key");--> statement-breakpoint
+CREATE INDEX "hidden_owners_owner_id_index" ON "hidden_owners" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "invites_collection_id_index" ON "invites" USING btree ("collection_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_single_pending" ON "invites" USING btree ("email","collection_id") WHERE "invites"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "watcher_notifications_user_id_index" ON "watcher_notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "activities_item_ids_index" ON "activities" USING gin ("item_ids");

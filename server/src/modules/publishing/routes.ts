@@ -1,0 +1,40 @@
+import type { App } from '../../area.ts';
+import type { Context } from '../../context.ts';
+import { getUserId } from '../../http/authentication.ts';
+import { idParamsSchema } from '../../http/schemas.ts';
+import { acknowledgementSchema } from '../sync/schemas.ts';
+import { listPublicCollections } from './public_listing.ts';
+import { setPublication } from './publication.ts';
+import {
+  publicationSchema,
+  publicCollectionPageSchema,
+  publicListingQuerySchema,
+} from './schemas.ts';
+
+export function registerPublishingRoutes(app: App, context: Context): void {
+  app.put(
+    '/collections/:id/publication',
+    {
+      config: { policy: 'manageCollection' },
+      schema: {
+        params: idParamsSchema,
+        body: publicationSchema,
+        response: { 200: acknowledgementSchema },
+      },
+    },
+    (request) => setPublication(context, getUserId(request), request.params.id, request.body),
+  );
+
+  app.get(
+    '/public-collections',
+    {
+      config: { policy: 'public' },
+      schema: {
+        querystring: publicListingQuerySchema,
+        response: { 200: publicCollectionPageSchema },
+      },
+    },
+    ({ session, query }) =>
+      listPublicCollections(context.database, session?.user.id ?? null, query),
+  );
+}
