@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SheetAction } from '@/components/ui/action_sheet';
+import type { LocalCollection } from '@/database/schema/catalogue';
+import { hasPermission, type Permission } from '@domain/roles';
+
+type GuardedAction = SheetAction & { permission: Permission };
+
+/** The menu entries that concern the whole collection, for the user's current role. */
+export function useCollectionMenuActions(collection: LocalCollection): SheetAction[] {
+  const { navigate } = useNavigation();
+  const params = { collectionId: collection.id };
+
+  const groups: GuardedAction[][] = [
+    [
+      {
+        label: 'Edit collection',
+        icon: 'cog-outline',
+        permission: 'manageCollection',
+        onPress: () => navigate('CollectionEditor', params),
+      },
+      {
+        label: 'Fields',
+        icon: 'form-textbox',
+        permission: 'manageCollection',
+        onPress: () => navigate('FieldEditor', params),
+      },
+    ],
+  ];
+
+  return groups.flatMap((group) =>
+    group
+      .filter(({ permission }) => hasPermission(collection.role, permission))
+      .map(({ permission, ...action }, index) => ({ ...action, hasDivider: index === 0 })),
+  );
+}
