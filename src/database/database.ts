@@ -37,6 +37,7 @@ function createQueryable(executeStatement: SqliteConnection['executeStatement'])
       // For `get`, Drizzle expects the row itself, or `undefined` when there is none.
       return { rows: method === 'get' ? (rows[0] as SqliteValue[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }
