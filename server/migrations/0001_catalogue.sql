@@ -251,6 +251,49 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_collection_id_revision_id_pk" PRIMARY KEY("collection_id","revision","id")
 );
 --> statement-breakpoint
+CREATE TABLE "drive_backups" (
+	"collection_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"folder_id" text,
+	"is_weekly" boolean DEFAULT false NOT NULL,
+	"exported_revision" bigint DEFAULT -1 NOT NULL,
+	"exported_at" timestamp (3) with time zone,
+	CONSTRAINT "drive_backups_collection_id_user_id_pk" PRIMARY KEY("collection_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "drive_connections" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_refresh_token" text,
+	"connected_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "export_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"collection_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"status" text NOT NULL,
+	"error" text,
+	"is_automatic" boolean NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"status" text NOT NULL,
+	"staged_table" jsonb,
+	"run_id" uuid,
+	"collection_id" uuid,
+	"progress" real DEFAULT 0 NOT NULL,
+	"report" jsonb,
+	"problem" jsonb,
+	"heartbeat_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_owner_membership" FOREIGN KEY ("id","owner_id","owner_role") REFERENCES "public"."memberships"("collection_id","user_id","role") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -284,6 +327,12 @@ ALTER TABLE "activities" ADD CONSTRAINT "activities_collection_id_collections_id
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_backups" ADD CONSTRAINT "drive_backups_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_backups" ADD CONSTRAINT "drive_backups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_connections" ADD CONSTRAINT "drive_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_logs" ADD CONSTRAINT "export_logs_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_logs" ADD CONSTRAINT "export_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "collections_owner_id_index" ON "collections" USING btree ("owner_id");--> statement-breakpoint
@@ -310,4 +359,10 @@ CREATE UNIQUE INDEX "invites_single_pending" ON "invites" USING btree ("email","
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_devices_session_id_index" ON "push_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "watcher_notifications_user_id_index" ON "watcher_notifications" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "activities_item_ids_index" ON "activities" USING gin ("item_ids");
+CREATE INDEX "activities_item_ids_index" ON "activities" USING gin ("item_ids");--> statement-breakpoint
+CREATE INDEX "drive_backups_user_id_index" ON "drive_backups" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "export_logs_collection_id_user_id_at_index" ON "export_logs" USING btree ("collection_id","user_id","at");--> statement-breakpoint
+CREATE INDEX "export_logs_user_id_index" ON "export_logs" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "export_logs_single_run" ON "export_logs" USING btree ("collection_id","user_id") WHERE "export_logs"."status" = 'running';--> statement-breakpoint
+CREATE INDEX "imports_user_id_index" ON "imports" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "imports_single_run" ON "imports" USING btree ("collection_id") WHERE "imports"."status" = 'running';

@@ -1,0 +1,101 @@
+import { stripBarcodeSeparators } from '../../../domain/barcodes.ts';
+import type { ImportNoteCode } from '../../../domain/import_notes.ts';
+import * as limits from '../../../domain/limits.ts';
+import type { Field, FieldType, FieldValue } from '../../../domain/model.ts';
+import { exceedsLength } from '../../../domain/text.ts';
+import { isEmptyMarker, isWebAddress, type Cell } from '../cells/cell.ts';
+import { readDateCell, readNumericDateCell } from '../cells/date_cell.ts';
+import { splitList } from '../cells/list_cell.ts';
+import { readNumberCell } from '../cells/number_cell.ts';
+import { readQuantityCell } from '../cells/quantity_cell.ts';
+import type { ColumnRule } from '../mapping/column_rule.ts';
+import type { NoteLog } from '../notes.ts';
+import type { TableRow } from '../tables/table.ts';
+
+export interface MappedColumn {
+  index: number;
+  /** The column's name in notes. */
+  title: string;
+  rule: ColumnRule;
+  field: Field | undefined;
+  /** Whether a blank cell is an unticked box, and so a quantity of 0. */
+  isBlankZero: boolean;
+}
+
+/** What a spreadsheet leaves of a long code that it took for a number. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+?\d+$/i;
+
+/** Reads one cell as a kind of value. A cell that is not one adds a note and reads as `undefined`. */
+export class CellReader {
+  readonly column: MappedColumn;
+  readonly text: string;
+  private readonly cell: Cell;
+  private readonly rowNumber: number;
+  private readonly notes: NoteLog;
+
+  constructor(column: MappedColumn, row: TableRow, notes: NoteLog) {
+    this.column = column;
+    this.cell = row.cells[column.index] ?? '';
+    this.text = String(this.cell);
+    this.rowNumber = row.rowNumber;
+    this.notes = notes;
+  }
+
+  readValue(type: FieldType): FieldValue | undefined {
+    if (type === 'string') return this.limitLength(this.text, limits.MAX_STRING_VALUE_LENGTH);
+    if (type === 'date') return this.readDate();
+    const reading = readNumberCell(this.cell, this.column.rule.decimalMark ?? '.');
+    return reading?.value ?? this.refuse('invalid_number');
+  }
+
+  readQuantity(): number | undefined {
+    if (this.text === '') return this.column.isBlankZero ? 0 : undefined;
+    const quantity = readQuantityCell(this.cell, this.column.rule.decimalMark ?? '.');
+    return quantity !== null && quantity <= limits.MAX_QUANTITY
+      ? quantity
+      : this.refuse('invalid_quantity');
+  }
+
+  readList(maxPartLength: number): string[] {
+    const parts = splitList(this.text, this.column.rule.separator);
+    return parts.flatMap((part) => this.limitLength(part, maxPartLength) ?? []);
+  }
+
+  readBarcode(): string | undefined {
+    if (isEmptyMarker(this.cell)) return this.addNote('empty_marker');
+    if (SCIENTIFIC_NOTATION.test(this.text)) return this.addNote('damaged_barcode');
+    const code = stripBarcodeSeparators(this.text.replace(/^'|\.0$/g, ''));
+    return this.limitLength(code, limits.MAX_BARCODE_LENGTH) || undefined;
+  }
+
+  readWebAddress(): string | undefined {
+    if (!isWebAddress(this.text)) return this.refuse('invalid_address');
+    return this.limitLength(this.text, limits.MAX_URL_LENGTH);
+  }
+
+  private readDate(): string | undefined {
+    const writtenDate = readDateCell(this.cell, this.column.rule.dateOrder ?? 'dayFirst');
+    const reading = writtenDate ?? readNumericDateCell(this.cell);
+    if (!reading) return this.refuse('invalid_date');
+    if (!writtenDate) this.addNote('numeric_date');
+    if (reading.hasTime) this.addNote('time_dropped');
+    if (reading.hasShortYear) this.addNote('short_year');
+    return reading.value;
+  }
+
+  private limitLength(text: string, maxLength: number): string | undefined {
+    return exceedsLength(text, maxLength) ? this.addNote('value_too_long') : text;
+  }
+
+  private refuse(code: ImportNoteCode): undefined {
+    return this.addNote(isEmptyMarker(this.cell) ? 'empty_marker' : code);
+  }
+
+  private addNote(code: ImportNoteCode): undefined {
+    this.notes.add(code, {
+      column: this.column.title,
+      rowNumber: this.rowNumber,
+      value: this.text,
+    });
+  }
+}
