@@ -1,22 +1,22 @@
 import { z } from 'zod';
 
+import type { RevisionHint } from '@domain/protocol';
+
 import type { ApiClient } from '@/api/api_client';
 
 import { Backoff } from './backoff';
 
 const hintSchema = z.object({ collectionId: z.string(), revision: z.number() });
 
-export type RevisionHint = z.infer<typeof hintSchema>;
-
 export interface LiveListener {
+  /** A new connection starts with one hint for each collection, so none is missed in between. */
   onHint(hint: RevisionHint): void;
-  /** The socket became ready or closed, so hints may have been missed. */
-  onConnectionChange(): void;
+  onDisconnect(): void;
 }
 
-function parseMessage(data: unknown): unknown {
+function parseHint(data: unknown): RevisionHint | undefined {
   try {
-    return JSON.parse(String(data));
+    return hintSchema.parse(JSON.parse(String(data)));
   } catch {
     return undefined;
   }
@@ -38,14 +38,19 @@ export class LiveSocket {
     const socket = this.createWebSocket(`${this.api.serverUrl.replace(/^http/, 'ws')}/live`);
     this.socket = socket;
     socket.onopen = () => socket.send(JSON.stringify({ token: this.api.getToken() }));
-    socket.onmessage = ({ data }) => this.handleMessage(parseMessage(data));
+    socket.onmessage = ({ data }) => {
+      const hint = parseHint(data);
+      if (!hint || this.socket !== socket) return;
+      this.backoff.reset();
+      this.listener.onHint(hint);
+    };
     // Every error is followed by a close event.
     socket.onerror = () => undefined;
     socket.onclose = () => {
       if (this.socket !== socket) return;
       this.socket = undefined;
       this.backoff.schedule();
-      this.listener.onConnectionChange();
+      this.listener.onDisconnect();
     };
   }
 
@@ -54,14 +59,5 @@ export class LiveSocket {
     this.socket = undefined;
     this.backoff.reset();
     socket?.close();
-  }
-
-  private handleMessage(message: unknown): void {
-    if (!this.socket) return;
-    const hint = hintSchema.safeParse(message).data;
-    if (hint) return this.listener.onHint(hint);
-    // The server's only other message says that it has subscribed this socket.
-    this.backoff.reset();
-    this.listener.onConnectionChange();
   }
 }

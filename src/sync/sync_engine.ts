@@ -12,7 +12,7 @@ import { UNSENT_VERSION } from '@/database/writes/apply_item_change';
 
 import { Backoff } from './backoff';
 import { CollectionSync } from './collection_sync';
-import { listMemberFeedStates } from './feed/feed_states';
+import { listFollowedFeedStates } from './feed/feed_states';
 import { removeCollection } from './feed/remove_collection';
 import { LiveSocket } from './live_socket';
 import { submitChanges, type SubmitOptions } from './queue/enqueue';
@@ -43,7 +43,8 @@ export class SyncEngine {
     this.store = context.store;
     this.socket = new LiveSocket(context.api, createWebSocket, {
       onHint: ({ collectionId, revision }) => void this.syncCollection(collectionId, revision),
-      onConnectionChange: () => void this.syncAll(),
+      // The request tells an expired sign-in from an unreachable server.
+      onDisconnect: () => void this.syncAll(),
     });
   }
 
@@ -176,7 +177,7 @@ export class SyncEngine {
 
     const revisions = new Map(list.collections.map(({ id, revision }) => [id, revision]));
     const staleIds = new Set(revisions.keys());
-    for (const state of await listMemberFeedStates(database.reader)) {
+    for (const state of await listFollowedFeedStates(database.reader)) {
       const isCurrent =
         state.isDownloaded &&
         state.epoch === list.epoch &&

@@ -5,18 +5,27 @@ import BetterSqlite from 'better-sqlite3';
 
 import type { SqliteConnection, SqliteService, SqliteValue } from '@/services/sqlite';
 
-function wrapDatabase(database: BetterSqlite.Database, close: () => void): SqliteConnection {
+function wrapDatabase(database: BetterSqlite.Database, onClose?: () => void): SqliteConnection {
+  let isOpen = true;
+  function getDatabase(): BetterSqlite.Database {
+    if (!isOpen) throw new Error('The connection is closed.');
+    return database;
+  }
+
   return {
     async executeScript(source) {
-      database.exec(source);
+      getDatabase().exec(source);
     },
     async executeStatement(source, parameters) {
-      const statement = database.prepare<SqliteValue[], SqliteValue[]>(source);
+      const statement = getDatabase().prepare<SqliteValue[], SqliteValue[]>(source);
       if (statement.reader) return statement.raw().all(...parameters);
       statement.run(...parameters);
       return [];
     },
-    close: async () => close(),
+    async close() {
+      isOpen = false;
+      onClose?.();
+    },
   };
 }
 
@@ -38,7 +47,7 @@ export function createMemorySqlite(): SqliteService {
     async openDatabase(fileName) {
       const database = databases.get(fileName) ?? new BetterSqlite(':memory:');
       databases.set(fileName, database);
-      return wrapDatabase(database, () => undefined);
+      return wrapDatabase(database);
     },
     async deleteDatabase(fileName) {
       databases.get(fileName)?.close();

@@ -39,10 +39,12 @@ export async function adoptEpoch(
   await writeFeedState(transaction, { ...state, epoch });
 }
 
-/** The pulled collections, except public ones that are only viewed. */
-export function listMemberFeedStates(database: Queryable): Promise<FeedState[]> {
+/** Omits the downloaded public collections that the user only views: opening one updates it. */
+export function listFollowedFeedStates(database: Queryable): Promise<FeedState[]> {
   return database
     .select()
     .from(feedStates)
-    .where(sql`collection_id NOT IN (SELECT id FROM collections WHERE role IS NULL)`);
+    .where(
+      sql`NOT is_downloaded OR collection_id NOT IN (SELECT id FROM collections WHERE role IS NULL)`,
+    );
 }

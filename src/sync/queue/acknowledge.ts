@@ -1,18 +1,19 @@
+import type { Acknowledgement, ItemVersionChange } from '@domain/protocol';
+
 import type { Queryable } from '@/database/database';
 import type { PendingChange } from '@/database/schema/sync';
 import { UNSENT_VERSION } from '@/database/writes/apply_item_change';
 
 import { adoptEpoch } from '../feed/feed_states';
 import { commitAndPublish, type SyncContext } from '../sync_context';
-import { recordOwnVersions, type VersionStep } from './own_versions';
+import { recordOwnVersions } from './own_versions';
 import { insertPendingChanges, updatePendingChange } from './pending_changes';
 import { rebuildCollection } from './rebuild';
-import type { Acknowledgement } from './send_change';
 
-function listVersionSteps(
+function listVersionChanges(
   { change }: PendingChange,
-  { previousVersion = UNSENT_VERSION, version, itemVersions }: Acknowledgement,
-): VersionStep[] {
+  { previousVersion = UNSENT_VERSION, version, itemVersions = [] }: Acknowledgement,
+): ItemVersionChange[] {
   if (version === undefined || !('id' in change)) return itemVersions;
   return [{ id: change.id, previousVersion, version }];
 }
@@ -46,19 +47,20 @@ export function acknowledgeChange(
   epoch: string,
 ): Promise<void> {
   const { collectionId } = entry;
+  const { conflictItemIds = [] } = acknowledgement;
   return commitAndPublish(context, async (transaction) => {
     await updatePendingChange(transaction, entry.id, {
       status: 'acknowledged',
       acknowledgedRevision: acknowledgement.revision,
       acknowledgedVersion: acknowledgement.version ?? null,
     });
-    await recordOwnVersions(transaction, collectionId, listVersionSteps(entry, acknowledgement));
+    await recordOwnVersions(transaction, collectionId, listVersionChanges(entry, acknowledgement));
     if (entry.change.kind === 'collection.create') {
       await adoptEpoch(transaction, collectionId, epoch);
     }
-    if (acknowledgement.conflictItemIds.length === 0) return null;
+    if (conflictItemIds.length === 0) return null;
 
-    await splitOffConflicts(context, transaction, entry, acknowledgement.conflictItemIds);
+    await splitOffConflicts(context, transaction, entry, conflictItemIds);
     return rebuildCollection(context, transaction, collectionId);
   });
 }

@@ -1,22 +1,18 @@
 import { sql } from 'drizzle-orm';
 
+import type { ItemVersionChange } from '@domain/protocol';
+
 import type { Queryable } from '@/database/database';
 import { ownVersions } from '@/database/schema/sync';
 import { insertRows, isOneOf } from '@/database/writes/bulk_statements';
-
-export interface VersionStep {
-  id: string;
-  previousVersion: number;
-  version: number;
-}
 
 /** Extends each item's range of own versions, or starts a new one after another device's edit. */
 export function recordOwnVersions(
   transaction: Queryable,
   collectionId: string,
-  steps: readonly VersionStep[],
+  versionChanges: readonly ItemVersionChange[],
 ): Promise<void> {
-  const rows = steps.map(({ id, previousVersion, version }) => ({
+  const rows = versionChanges.map(({ id, previousVersion, version }) => ({
     itemId: id,
     collectionId,
     firstVersion: previousVersion,

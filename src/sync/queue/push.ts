@@ -1,3 +1,5 @@
+import type { Acknowledgement } from '@domain/protocol';
+
 import { ApiError, hasStatus } from '@/api/api_error';
 import { isServerHealthy } from '@/api/sync';
 import type { PendingChange } from '@/database/schema/sync';
@@ -7,7 +9,7 @@ import type { SyncContext } from '../sync_context';
 import { acknowledgeChange } from './acknowledge';
 import { failChange } from './fail_change';
 import { listPendingChanges, updatePendingChange } from './pending_changes';
-import { type Acknowledgement, sendChange } from './send_change';
+import { sendChange } from './send_change';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 

@@ -50,7 +50,10 @@ async function createRetryRequests(
     const deletionId = failure?.type === 'bulkConflict' ? createId() : change.action.deletionId;
     return [{ id, change: { ...change, action: { type: 'delete', deletionId } } }];
   }
-  if (failure?.type !== 'serverRestored') return [{ id, change }];
+  if (failure?.type !== 'serverRestored') {
+    // A failed creation may have gathered later edits, so it is no longer the change that was sent.
+    return [change.kind === 'item.create' ? { change } : { id, change }];
+  }
 
   if (await isAlreadyCreated(rows, change)) return [];
   if (change.kind !== 'item.update') return [{ id, change }];

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Acknowledgement } from '@domain/protocol';
+
 import type { ApiClient } from '@/api/api_client';
 import { parseResponse } from '@/api/api_error';
 import type { Queryable } from '@/database/database';
@@ -14,11 +16,9 @@ const acknowledgementSchema = z.object({
   version: z.number().optional(),
   itemVersions: z
     .array(z.object({ id: z.string(), previousVersion: z.number(), version: z.number() }))
-    .default([]),
-  conflictItemIds: z.array(z.string()).default([]),
+    .optional(),
+  conflictItemIds: z.array(z.string()).optional(),
 });
-
-export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
 
 async function requestChange(
   api: ApiClient,
