@@ -24,6 +24,8 @@ export function ContainerTools({ onSelect, ...params }: ContainerToolsProps): Re
       icon: 'cart-outline',
       open: () => navigate('Restock', { collectionId: params.collectionId }),
     },
+    { label: 'Statistics', icon: 'chart-bar', open: () => navigate('Statistics', params) },
+    { label: 'Report', icon: 'file-document-outline', open: () => navigate('Report', params) },
   ];
 
   return (

@@ -25,6 +25,26 @@ export function useCollectionMenuActions(collection: LocalCollection): SheetActi
         permission: 'manageCollection',
         onPress: () => navigate('FieldEditor', params),
       },
+      {
+        label: 'Tags',
+        icon: 'tag-multiple-outline',
+        permission: 'view',
+        onPress: () => navigate('Tags', params),
+      },
+    ],
+    [
+      {
+        label: 'Activity',
+        icon: 'history',
+        permission: 'viewMemberData',
+        onPress: () => navigate('Activity', params),
+      },
+      {
+        label: 'Trash',
+        icon: 'delete-restore',
+        permission: 'viewMemberData',
+        onPress: () => navigate('Trash', params),
+      },
     ],
   ];
 

@@ -8,6 +8,7 @@ import type { CollectionProps } from '@/components/containers/collection_loader'
 import { useOpenContainer } from '@/components/containers/use_open_container';
 import { FieldDisplay, InlineDisplay } from '@/components/field_values/field_display';
 import { PhotoGallery } from '@/components/photos/photo_gallery';
+import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
@@ -16,6 +17,7 @@ import { useFormatters } from '@/hooks/use_formatters';
 import type { RootStackParams } from '@/navigation/route_params';
 import { spacing } from '@/theme/tokens';
 import type { Item } from '@domain/model';
+import { hasPermission } from '@domain/roles';
 
 import { ItemQuantity } from './item_quantity';
 
@@ -76,9 +78,23 @@ export function ItemDetails({ collection, fields, item, canEdit }: ItemDetailsPr
       </View>
       {valueRows.length > 0 && <CardList>{valueRows}</CardList>}
       <ItemQuantity item={item} canEdit={canEdit} />
-      <Text variant="caption" color="textSecondary">
-        {`Added ${formatRelativeTime(item.createdAt)} · Updated ${formatRelativeTime(item.updatedAt)}`}
-      </Text>
+      <View style={styles.dates}>
+        <Text variant="caption" color="textSecondary" style={styles.datesText}>
+          {`Added ${formatRelativeTime(item.createdAt)} · Updated ${formatRelativeTime(item.updatedAt)}`}
+        </Text>
+        {hasPermission(collection.role, 'viewMemberData') && (
+          <Button
+            variant="text"
+            size="compact"
+            icon="history"
+            label="History"
+            style={styles.history}
+            onPress={() =>
+              navigation.push('Activity', { collectionId: collection.id, itemId: item.id })
+            }
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -89,5 +105,8 @@ const styles = StyleSheet.create({
   // The touch targets of links and chips are taller than what they show.
   breadcrumb: { marginVertical: -spacing.md },
   tags: { marginBottom: -6 },
+  dates: { flexDirection: 'row', alignItems: 'center' },
+  datesText: { flex: 1 },
+  history: { marginRight: -spacing.md },
   name: { fontSize: 26, lineHeight: 32 },
 });
