@@ -3,11 +3,13 @@ import type { PushNotification, PushPermission, PushService } from '@/services/p
 import type { PushDevice } from '@domain/push';
 
 export class FakePushService implements PushService {
+  readonly platform = 'ios';
+  isRegistered = false;
   permission: PushPermission = 'undetermined';
   /** The user's answer to the permission prompt. */
   promptResult: PushPermission = 'granted';
   readonly device: PushDevice = {
-    platform: 'ios',
+    platform: this.platform,
     token: Math.random().toString(16).slice(2),
     isSandbox: true,
   };
@@ -23,7 +25,12 @@ export class FakePushService implements PushService {
   }
 
   async register(): Promise<PushDevice> {
+    this.isRegistered = true;
     return this.device;
+  }
+
+  async unregister(): Promise<void> {
+    this.isRegistered = false;
   }
 
   onNotification(listener: (notification: PushNotification) => void): Unsubscribe {

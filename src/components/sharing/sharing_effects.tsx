@@ -1,4 +1,9 @@
+import { useNotificationNavigation } from '@/components/notifications/use_notification_navigation';
+import { usePushRegistration } from '@/hooks/use_push_registration';
+
 /** Mounted once while a user is signed in. */
 export function SharingEffects(): null {
+  usePushRegistration();
+  useNotificationNavigation();
   return null;
 }

@@ -31,6 +31,8 @@ export function createNativePushService(): PushService {
   });
 
   return {
+    platform: Platform.OS === 'android' ? 'android' : 'ios',
+
     async getPermission() {
       return toPushPermission(await Notifications.getPermissionsAsync());
     },
@@ -49,6 +51,8 @@ export function createNativePushService(): PushService {
       const environment = await getIosPushNotificationServiceEnvironmentAsync();
       return { platform: 'ios', token, isSandbox: environment === 'development' };
     },
+
+    unregister: Notifications.unregisterForNotificationsAsync,
 
     onNotification(listener) {
       function emitNotification({ request }: Notifications.Notification, isTapped: boolean): void {

@@ -19,7 +19,8 @@ export const PUBLIC_PAGE_SIZE = 20;
 const DESCRIPTION_PREVIEW_LENGTH = 200;
 const COVER_COUNT = 3;
 
-const cursorSchema = z.tuple([z.iso.datetime(), idSchema]);
+/** `updatedAt` in milliseconds, and `id`. */
+const cursorSchema = z.tuple([z.string().regex(/^\d{1,14}$/), idSchema]);
 
 /** Starts from `photos`, so that a large collection without any costs one index probe. */
 const coverPhotos = sql<Photo[]>`array(
@@ -35,7 +36,7 @@ function buildCursorCondition(cursor: string): SQL {
   const position = cursorSchema.safeParse(cursor.split('_')).data;
   if (!position) throw new ApiError('invalid_request', 'cursor is not a nextCursor value.');
   const [updatedAt, id] = position;
-  return sql`(${collections.updatedAt}, ${collections.id}) < (${updatedAt}, ${id})`;
+  return sql`(${collections.updatedAt}, ${collections.id}) < (${new Date(Number(updatedAt))}, ${id})`;
 }
 
 /** Lists the most recently updated first. `userId` is `null` for an anonymous caller. */
@@ -86,6 +87,6 @@ export async function listPublicCollections(
   const page = rows
     .slice(0, PUBLIC_PAGE_SIZE)
     .map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }));
-  const last = rows.length > PUBLIC_PAGE_SIZE ? page.at(-1) : undefined;
-  return { collections: page, nextCursor: last ? `${last.updatedAt}_${last.id}` : null };
+  const last = rows.length > PUBLIC_PAGE_SIZE ? rows[PUBLIC_PAGE_SIZE - 1] : undefined;
+  return { collections: page, nextCursor: last ? `${last.updatedAt.getTime()}_${last.id}` : null };
 }
