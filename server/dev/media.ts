@@ -5,6 +5,7 @@ import { SOURCE_TIMEOUT_MS } from '../src/modules/lookup/service.ts';
 import type { MediaDependencies } from '../src/modules/media.ts';
 import { registerProductImageRoute, withLocalImages } from './barcodes/product_images.ts';
 import { startProviderStandIn } from './barcodes/provider_stand_in.ts';
+import { seedPhotos } from './seed/photos.ts';
 import type { StandIns } from './stand_ins.ts';
 
 /** The real barcode adapters, without quotas, against a local stand-in of their providers. */
@@ -23,6 +24,7 @@ export async function createMediaStandIns({
       barcodeLookup: { sources, timeoutMs: SOURCE_TIMEOUT_MS },
     },
     registerRoutes: registerProductImageRoute,
+    seed: seedPhotos,
     close: () => providers.close(),
   };
 }

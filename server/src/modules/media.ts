@@ -1,7 +1,12 @@
 import type { Area } from '../area.ts';
+import { idParamsSchema } from '../http/schemas.ts';
 import type { BarcodeSource } from '../integrations/barcodes/barcode_source.ts';
 import type { PhotoStorage } from '../integrations/photos/photo_storage.ts';
+import { addJob } from '../jobs/add_job.ts';
+import { deleteExpiredAnswers } from './lookup/cache.ts';
 import { registerLookupRoutes } from './lookup/routes.ts';
+import { deleteCollectionFiles, purgeDeletedContent } from './photos/purge.ts';
+import { registerPhotoRoutes } from './photos/routes.ts';
 
 export interface MediaDependencies {
   photoStorage: PhotoStorage;
@@ -10,7 +15,19 @@ export interface MediaDependencies {
 }
 
 export const mediaArea: Area = {
-  registerRoutes(app, context) {
+  async registerRoutes(app, context) {
     registerLookupRoutes(app, context);
+    await registerPhotoRoutes(app, context);
   },
+  hooks: {
+    onCollectionDelete: (_context, transaction, id) =>
+      addJob(transaction, 'delete_collection_files', { id }),
+  },
+  createTasks: (context) => ({
+    purge_deleted_content: () => purgeDeletedContent(context),
+    delete_expired_lookups: () => deleteExpiredAnswers(context.database),
+    delete_collection_files: (payload) =>
+      deleteCollectionFiles(context, idParamsSchema.parse(payload).id),
+  }),
+  crontab: ['15 3 * * * purge_deleted_content ?fill=1d', '45 3 * * * delete_expired_lookups'],
 };
