@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { HomeTabBar } from '@/components/home/home_tab_bar';
 import { MyCollectionsScreen } from '@/screens/my_collections_screen';
+import { PublicCollectionsScreen } from '@/screens/public_collections_screen';
 import { SettingsScreen } from '@/screens/settings_screen';
 import { SharedWithMeScreen } from '@/screens/shared_with_me_screen';
 
@@ -18,6 +19,7 @@ export function HomeTabs(): ReactElement {
     >
       <Tabs.Screen name="MyCollections" component={MyCollectionsScreen} />
       <Tabs.Screen name="SharedWithMe" component={SharedWithMeScreen} />
+      <Tabs.Screen name="Public" component={PublicCollectionsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -20,8 +20,8 @@ export function CollectionEditorScreen({ route }: ScreenProps<'CollectionEditor'
   const { collectionId, templateId } = route.params ?? {};
   if (!collectionId) return <DraftLoader collection={null} templateId={templateId} />;
   return (
-    <ManagedCollection collectionId={collectionId} title="Edit collection">
-      {(collection) => <DraftLoader collection={collection} />}
+    <ManagedCollection collectionId={collectionId}>
+      {({ collection }) => <DraftLoader collection={collection} />}
     </ManagedCollection>
   );
 }

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import {
+  AccountRows,
+  DeleteAccountRow,
+  NotificationSettings,
+} from '@/components/account/settings_sections';
 import { HomeHeader } from '@/components/home/home_header';
 import { ProfileCard } from '@/components/settings/profile_card';
 import { SignOutRow } from '@/components/settings/sign_out_row';
@@ -16,6 +21,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen header={<HomeHeader title="Settings" />}>
       <ProfileCard />
+      <NotificationSettings />
+      <AccountRows />
       <CardList>
         <ListRow
           icon="cloud-sync-outline"
@@ -26,6 +33,7 @@ export function SettingsScreen(): ReactElement {
       </CardList>
       <CardList>
         <SignOutRow />
+        <DeleteAccountRow />
       </CardList>
       <Text variant="caption" color="textSecondary" align="center">
         Vitrine {appVersion}

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { PasskeySignInButton } from '@/components/account/passkey_sign_in_button';
 import { CodeStep } from '@/components/sign_in/code_step';
 import { EmailStep } from '@/components/sign_in/email_step';
 import { SignInFrame } from '@/components/sign_in/sign_in_frame';
@@ -25,6 +26,7 @@ export function SignInScreen({ hasPendingLink }: { hasPendingLink: boolean }): R
               setIsCodeSent(true);
             }}
           />
+          <PasskeySignInButton />
         </>
       )}
     </SignInFrame>

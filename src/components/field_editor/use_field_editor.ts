@@ -4,11 +4,10 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { Field } from '@domain/model';
 import { validateField } from '@domain/validation';
 
-import { describeError } from '@/api/error_messages';
+import { useChangeActions } from '@/components/items/use_change_actions';
 import { confirm } from '@/components/ui/dialogs';
-import { showErrorToast } from '@/components/ui/toast';
 import { useUnsavedChangesGuard } from '@/components/ui/use_unsaved_changes_guard';
-import type { Change, FieldProperties } from '@/database/change';
+import type { FieldProperties } from '@/database/change';
 import { countFieldValues } from '@/database/queries/field_values';
 import { pickChangedProperties } from '@/hooks/changed_properties';
 import { createIssueResolver } from '@/hooks/issue_resolver';
@@ -16,7 +15,6 @@ import { useChangeFieldType } from '@/hooks/use_change_field_type';
 import { useReader } from '@/hooks/use_database_query';
 import { useFormatters } from '@/hooks/use_formatters';
 import { useServices } from '@/hooks/use_services';
-import { useSubmitChange } from '@/hooks/use_submit_change';
 import type { FieldDefinition } from '@/templates/templates';
 
 const NEW_FIELD: FieldDefinition = {
@@ -53,7 +51,7 @@ export function useFieldEditor(collectionId: string): FieldEditor {
   const { createId } = useServices();
   const { formatCount } = useFormatters();
   const reader = useReader();
-  const submit = useSubmitChange();
+  const { saveChange } = useChangeActions(collectionId);
   const changeFieldType = useChangeFieldType(collectionId);
   const form = useForm({ defaultValues: NEW_FIELD, resolver });
   const [openField, setOpenField] = useState<OpenField | null>(null);
@@ -65,22 +63,11 @@ export function useFieldEditor(collectionId: string): FieldEditor {
     setOpenField(field);
   }
 
-  /** Resolves to whether the change was stored. */
-  async function submitChange(change: Change): Promise<boolean> {
-    try {
-      await submit(collectionId, change);
-      return true;
-    } catch (error) {
-      showErrorToast(describeError(error));
-      return false;
-    }
-  }
-
   async function saveField(field: OpenField, values: FieldDefinition): Promise<boolean> {
     const { id } = field;
     const { type } = values;
     if (field.isNew) {
-      return submitChange({
+      return saveChange({
         kind: 'field.create',
         id,
         properties: { ...getProperties(values), type },
@@ -93,7 +80,7 @@ export function useFieldEditor(collectionId: string): FieldEditor {
     }
     const properties = pickChangedProperties(getProperties(field), getProperties(values));
     if (Object.keys(properties).length === 0) return true;
-    return submitChange({ kind: 'field.update', id, properties });
+    return saveChange({ kind: 'field.update', id, properties });
   }
 
   async function switchToField(nextField: OpenField | null): Promise<void> {
@@ -120,7 +107,7 @@ export function useFieldEditor(collectionId: string): FieldEditor {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await submitChange({ kind: 'field.delete', id: openField.id }))) {
+    if (isConfirmed && (await saveChange({ kind: 'field.delete', id: openField.id }))) {
       showField(null);
     }
   }
@@ -132,6 +119,6 @@ export function useFieldEditor(collectionId: string): FieldEditor {
     addField: () => switchToField({ ...NEW_FIELD, id: createId(), isNew: true }),
     cancelEditing: () => showField(null),
     deleteOpenField,
-    reorderField: (id, afterId) => void submitChange({ kind: 'field.reorder', id, afterId }),
+    reorderField: (id, afterId) => void saveChange({ kind: 'field.reorder', id, afterId }),
   };
 }

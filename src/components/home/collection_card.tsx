@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Role } from '@domain/model';
-
 import { CollectionCover, COVER_HEIGHT } from '@/components/collections/collection_cover';
+import { ROLE_LABELS } from '@/components/collections/role_labels';
 import { ItemThumbnail } from '@/components/photos/item_thumbnail';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -15,13 +14,6 @@ import type { CollectionSummary } from '@/database/queries/collections';
 import { useFormatters } from '@/hooks/use_formatters';
 import { useDownloadProgress } from '@/hooks/use_sync_status';
 import { spacing } from '@/theme/tokens';
-
-const ROLE_LABELS: Record<Role, string> = {
-  OWNER: 'Owner',
-  ADMIN: 'Admin',
-  WRITE: 'Write',
-  READ: 'Read',
-};
 
 export const CollectionCard = memo(function CollectionCard({
   collection,

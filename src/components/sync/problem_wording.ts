@@ -32,7 +32,7 @@ export function getProblemWording(
     case 'containerChanged':
       return {
         title: `Still delete “${problem.subject}”?`,
-        explanation: `Its contents changed on another device, so it was kept. It now holds ${formatCount(problem.containerCount, 'container')} and ${formatCount(problem.itemCount, 'item')}.`,
+        explanation: `Its contents changed on another device, so it was kept. It now holds ${problem.containerCount > 0 ? `${formatCount(problem.containerCount, 'container')} and ` : ''}${formatCount(problem.itemCount, 'item')}.`,
         retryLabel: 'Delete anyway',
         discardLabel: 'Keep it',
       };

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 
-import { useRefresh } from '@/hooks/use_refresh';
-import { useTheme } from '@/theme/theme';
+import { useSession } from '@/hooks/use_session';
+
+import { useRefreshControl } from './use_refresh_control';
 
 /** The `refreshControl` of a list: syncs one collection, or all of them. */
 export function useSyncRefreshControl(collectionId?: string): ReactElement<RefreshControlProps> {
-  const { colors } = useTheme();
-  const { isRefreshing, refresh } = useRefresh(collectionId);
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      tintColor={colors.accentDecoration}
-      colors={[colors.accentDecoration]}
-      progressBackgroundColor={colors.surface}
-    />
+  const { engine } = useSession();
+  return useRefreshControl(() =>
+    collectionId ? engine.syncCollection(collectionId) : engine.syncAll(),
   );
 }
