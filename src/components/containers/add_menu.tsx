@@ -37,6 +37,12 @@ export function AddMenu({ collection, container }: AddMenuProps): ReactElement {
             onPress: () => navigate('ItemEditor', params),
           },
           {
+            label: 'Scan',
+            description: 'Fill in the details from a barcode',
+            icon: 'barcode-scan',
+            onPress: () => navigate('Scan', params),
+          },
+          {
             label: 'Add container',
             description: levelLabel
               ? `Group by ${levelLabel}`

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { WatchButton } from '@/components/notifications/watch_button';
+import { useSharingMenu } from '@/components/sharing/use_sharing_menu';
 import type { SheetAction } from '@/components/ui/action_sheet';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
@@ -25,6 +27,7 @@ export function ContainerHeader({
 }: ContainerHeaderProps): ReactElement {
   const navigation = useNavigation();
   const collectionActions = useCollectionMenuActions(collection);
+  const { sharingActions, exitActions, reportSheet } = useSharingMenu(collection);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = (): void => setIsMenuOpen(false);
 
@@ -47,6 +50,7 @@ export function ContainerHeader({
               label="Search"
               onPress={() => navigation.navigate('Search', { collectionId: collection.id })}
             />
+            <WatchButton collection={collection} />
             <IconButton icon="dots-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
           </>
         }
@@ -58,7 +62,7 @@ export function ContainerHeader({
         container={container}
         onDeleted={() => navigation.goBack()}
         actionsBefore={canSelect ? [selectAction] : []}
-        actionsAfter={collectionActions}
+        actionsAfter={[...sharingActions, ...collectionActions, ...exitActions]}
       >
         <ContainerTools
           collectionId={collection.id}
@@ -66,6 +70,7 @@ export function ContainerHeader({
           onSelect={closeMenu}
         />
       </ContainerMenu>
+      {reportSheet}
     </>
   );
 }

@@ -26,6 +26,7 @@ export function ContainerTools({ onSelect, ...params }: ContainerToolsProps): Re
     },
     { label: 'Statistics', icon: 'chart-bar', open: () => navigate('Statistics', params) },
     { label: 'Report', icon: 'file-document-outline', open: () => navigate('Report', params) },
+    { label: 'Labels', icon: 'qrcode', open: () => navigate('Labels', params) },
   ];
 
   return (
