@@ -74,8 +74,9 @@ const TABLES = `
     (container_id, deleted_at, name_sort_key, id, position, created_at, updated_at, sort_values);
   -- Covers a search, which scans in name order and stops at the result limit.
   CREATE INDEX items_by_collection ON items
-    (collection_id, deleted_at, name_sort_key, container_id, search_text);
-  CREATE INDEX items_to_restock ON items (collection_id, container_id, name_sort_key)
+    (collection_id, deleted_at, name_sort_key, container_id, created_at, search_text);
+  CREATE INDEX items_to_restock ON items
+    (collection_id, deleted_at, container_id, name_sort_key, qty_held, qty_wanted)
     WHERE deleted_at IS NULL AND qty_wanted > qty_held;
   CREATE INDEX items_by_barcode ON items (barcode_key) WHERE barcode_key IS NOT NULL;
   CREATE INDEX items_with_photos ON items (collection_id, updated_at)

@@ -13,14 +13,18 @@ export function isInList(column: SQLWrapper, values: readonly (string | number)[
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** A subquery of `containerId` and its descendants outside the trash. UNION ends on a cycle. */
+/**
+ * A subquery of `containerId` and its descendants outside the trash. A container has one parent, so
+ * a cycle can only lead back to `containerId`.
+ */
 export function selectSubtreeIds(containerId: string): SQL {
   return sql`(
     WITH RECURSIVE subtree(id) AS (
       SELECT ${containerId}
-      UNION
+      UNION ALL
       SELECT child.id FROM subtree
       JOIN containers child ON child.parent_id = subtree.id AND child.deleted_at IS NULL
+      WHERE child.id <> ${containerId}
     )
     SELECT id FROM subtree
   )`;

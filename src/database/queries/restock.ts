@@ -1,4 +1,4 @@
-import { and, count, countDistinct, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database';
 import { itemColumns, items } from '../schema/catalogue';
@@ -78,10 +78,10 @@ export async function readRestockTotals(
   const [totals] = await reader
     .select({
       itemCount: count(),
-      shortfall: sql<number>`total(${items.qtyWanted} - ${items.qtyHeld})`,
-      containerCount: countDistinct(items.containerId),
+      shortfall: sql<number>`total(qty_wanted - qty_held)`,
+      containerCount: sql<number>`count(DISTINCT container_id)`,
     })
-    .from(items)
+    .from(sql`items INDEXED BY items_to_restock`)
     .where(needsRestock(collectionId));
   return totals ?? { itemCount: 0, shortfall: 0, containerCount: 0 };
 }

@@ -1,7 +1,7 @@
 import { and, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_SEARCH_RESULTS } from '@domain/limits';
-import { getQueryWords } from '@domain/search';
+import { getQueryWords, toLikePattern } from '@domain/search';
 
 import type { Queryable } from '../database';
 import { itemColumns, items } from '../schema/catalogue';
@@ -20,10 +20,14 @@ export interface SearchResult {
   isTruncated: boolean;
 }
 
+function matchWord(word: string): SQL {
+  return sql`${items.searchText} LIKE ${toLikePattern(word)} ESCAPE '\\'`;
+}
+
 function matchSearch(search: ItemSearch): SQL | undefined {
   return and(
     isInScope(search),
-    ...getQueryWords(search.text).map((word) => sql`instr(${items.searchText}, ${word})`),
+    ...getQueryWords(search.text).map(matchWord),
     matchFilter(search.collectionId, search.filter),
   );
 }
