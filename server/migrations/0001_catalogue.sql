@@ -36,6 +36,7 @@ CREATE TABLE "collections" (
 	"owner_role" "role" DEFAULT 'OWNER' NOT NULL,
 	"name" text NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	"is_public" boolean DEFAULT false NOT NULL,
 	"level_labels" text[] DEFAULT '{}' NOT NULL,
 	"color" text DEFAULT 'sage' NOT NULL,
@@ -336,6 +337,7 @@ ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "collections_owner_id_index" ON "collections" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "collections_updated_at_id_index" ON "collections" USING btree ("updated_at","id") WHERE "collections"."is_public";--> statement-breakpoint
 CREATE INDEX "containers_collection_id_revision_id_index" ON "containers" USING btree ("collection_id","revision","id");--> statement-breakpoint
 CREATE INDEX "containers_parent_id_position_index" ON "containers" USING btree ("parent_id","position");--> statement-breakpoint
 CREATE INDEX "containers_deletion_id_index" ON "containers" USING btree ("deletion_id") WHERE "containers"."deletion_id" is not null;--> statement-breakpoint

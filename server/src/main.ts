@@ -28,7 +28,7 @@ await runCommand(async () => {
     ...core,
     ...createMediaIntegrations(process.env, core),
     ...createSharingIntegrations(process.env, core),
-    ...createTransferIntegrations(process.env, core),
+    ...createTransferIntegrations(process.env),
   });
   await serve(app, { host: environment.HOST, port: environment.PORT });
 });

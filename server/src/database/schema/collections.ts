@@ -33,6 +33,8 @@ export const collections = pgTable(
     ownerRole: roleEnum().notNull().default('OWNER'),
     name: text().notNull(),
     description: text().notNull().default(''),
+    /** The folded name and description, for the search of public collections. */
+    searchText: text().notNull().default(''),
     isPublic: boolean().notNull().default(false),
     levelLabels: text().array().notNull().default([]),
     color: text({ enum: COLLECTION_COLORS }).notNull().default('sage'),
@@ -47,6 +49,9 @@ export const collections = pgTable(
   },
   (table): PgTableExtraConfigValue[] => [
     index().on(table.ownerId),
+    index()
+      .on(table.updatedAt, table.id)
+      .where(sql`${table.isPublic}`),
     check('collections_owner_role', sql`${table.ownerRole} = 'OWNER'`),
     foreignKey({
       name: 'collections_owner_membership',

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../database/connection.ts';
 import { collections, containers, memberships, watches } from '../../database/schema/index.ts';
+import { foldText } from '../../domain/folding.ts';
 import type { Collection } from '../../domain/model.ts';
 import { validateCollection } from '../../domain/validation.ts';
 import { ApiError } from '../../http/api_error.ts';
@@ -25,6 +26,10 @@ function trimProperties({ name, levelLabels }: CollectionPatch): CollectionPatch
   return { name: name?.trim(), levelLabels: levelLabels?.map((label) => label.trim()) };
 }
 
+function buildSearchText({ name, description = '' }: CollectionPatch): string {
+  return foldText(`${name} ${description}`);
+}
+
 /**
  * Inserts a collection with its root container, unless the id exists. The owner's membership is
  * part of the same statement, because each of the two rows references the other.
@@ -38,7 +43,13 @@ export async function insertCollection(
   const created = transaction.$with('created').as(
     transaction
       .insert(collections)
-      .values({ ...input, ...trimProperties(input), name: input.name.trim(), ownerId })
+      .values({
+        ...input,
+        ...trimProperties(input),
+        name: input.name.trim(),
+        ownerId,
+        searchText: buildSearchText(input),
+      })
       .onConflictDoNothing()
       .returning({ id: collections.id, name: collections.name }),
   );
@@ -82,7 +93,10 @@ export async function updateCollection(write: Write, patch: CollectionPatch): Pr
   const changes = describeChanges(collection, properties);
   if (changes.length > 0) {
     const name = properties.name ?? collection.name;
-    await transaction.update(collections).set(properties).where(eq(collections.id, collection.id));
+    await transaction
+      .update(collections)
+      .set({ ...properties, searchText: buildSearchText({ ...collection, ...patch }) })
+      .where(eq(collections.id, collection.id));
     await transaction
       .update(containers)
       .set({ name, ...getStamp(containers, write) })
