@@ -40,7 +40,8 @@ const PROBLEMS = {
   too_many_columns: () => `A collection has at most ${MAX_FIELDS_PER_COLLECTION} fields.`,
   name_column_required: () => 'Choose the column that holds each item’s name.',
   ambiguous_date: (note) => `Does the day or the month come first in ${describeCell(note)}?`,
-  ambiguous_number: (note) => `Is the mark in ${describeCell(note)} a decimal mark?`,
+  ambiguous_number: (note) =>
+    `${describeCell(note)} can be read in two ways. Which style do this file’s numbers have?`,
   invalid_number: (note) => `${describeCell(note)} is not a number. Import the column as text.`,
   invalid_date: (note) => `${describeCell(note)} is not a date. Import the column as text.`,
   invalid_quantity: (note) => `${describeCell(note)} is not a whole quantity.`,

@@ -11,10 +11,7 @@ const environmentSchema = z
     error: 'must be set together with GOOGLE_CLIENT_ID',
   });
 
-export function createTransferIntegrations(
-  environment: NodeJS.ProcessEnv,
-  _core?: unknown,
-): TransferDependencies {
+export function createTransferIntegrations(environment: NodeJS.ProcessEnv): TransferDependencies {
   const variables = parseEnvironment(environmentSchema, environment);
   const { GOOGLE_CLIENT_ID: clientId, GOOGLE_CLIENT_SECRET: clientSecret } = variables;
   if (!clientId || !clientSecret) return { drive: null };

@@ -46,14 +46,15 @@ export function readNumberCell(cell: Cell, decimalMark: DecimalMark): NumberRead
   const [, groupedInteger = '0', fraction = ''] = digitMatch;
   const integer = groupedInteger.replace(/\D/g, '');
   const isPhoneNumber = parts.sign === '+' && integer.length > 7;
-  if (isPhoneNumber) return null;
+  const isGrouped = integer !== groupedInteger;
+  if (isPhoneNumber || (isGrouped && parts.exponent)) return null;
   const isNegative = parts.sign === '-' || parts.sign === '−' || parts.innerSign === '-';
   const magnitude = Number(`${integer}.${fraction}0${parts.exponent ?? ''}`);
   return buildReading(isNegative && magnitude !== 0 ? -magnitude : magnitude, {
     prefix: parts.prefix ?? '',
     suffix: parts.suffix ?? '',
     decimalCount: parts.exponent ? 0 : fraction.length,
-    isGrouped: integer !== groupedInteger,
+    isGrouped,
   });
 }
 

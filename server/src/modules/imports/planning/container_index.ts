@@ -51,5 +51,5 @@ export class ContainerIndex {
 }
 
 function getKey(parentId: string, name: string): string {
-  return `${parentId}/${name.normalize('NFC').toLowerCase()}`;
+  return `${parentId}/${name.normalize('NFKC').toLowerCase()}`;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_HEADER_ROW_NUMBER } from '../../../domain/transfer_limits.ts';
 import type { Cell } from '../cells/cell.ts';
 
 /** `rowNumber` is the number that a spreadsheet shows beside the row. */
@@ -31,7 +32,7 @@ export const readOptionsSchema = z.object({
   encoding: z.enum(SELECTABLE_ENCODINGS).optional(),
   delimiter: z.enum(DELIMITERS).optional(),
   sheetName: z.string().max(200).optional(),
-  headerRowNumber: z.int().min(0).max(30).optional(),
+  headerRowNumber: z.int().min(0).max(MAX_HEADER_ROW_NUMBER).optional(),
 });
 export type ReadOptions = z.infer<typeof readOptionsSchema>;
 
