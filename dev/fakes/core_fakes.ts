@@ -1,5 +1,6 @@
 import type {
   AppStateService,
+  BackButtonService,
   HapticEffect,
   HapticsService,
   KeyValueStorage,
@@ -11,7 +12,7 @@ import type {
 } from '@/services/core_services';
 
 class EventSource<Value> {
-  private readonly listeners = new Set<(value: Value) => void>();
+  protected readonly listeners = new Set<(value: Value) => void>();
 
   subscribe(listener: (value: Value) => void): Unsubscribe {
     this.listeners.add(listener);
@@ -58,6 +59,12 @@ export class FakeLinks extends EventSource<string> implements LinkService {
 
   openLink(url: string): void {
     this.emit(url);
+  }
+}
+
+export class FakeBackButton extends EventSource<void> implements BackButtonService {
+  press(): void {
+    [...this.listeners].at(-1)?.();
   }
 }
 

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 
 import {
   FakeAppState,
+  FakeBackButton,
   FakeHaptics,
   FakeLinks,
   FakeNetwork,
@@ -36,6 +37,7 @@ export function createFakeServices(environment: RequiredServices & OptionalServi
     printer: new FakePrinter(),
     system: new FakeSystem(),
     links: new FakeLinks(),
+    backButton: new FakeBackButton(),
     SheetTextInput: TextInput,
     ...createFakeMediaServices(),
     ...createFakeSharingServices(),

@@ -23,12 +23,13 @@ function performSystemRequest(request: SystemRequest): void {
 
 /** Makes the stand-ins follow the browser's state, and show their output to a person. */
 export function connectToBrowser(services: FakeServices): void {
-  const { network, appState, links, printer, system, serverUrl } = services;
+  const { network, appState, backButton, links, printer, system, serverUrl } = services;
 
   network.setOnline(navigator.onLine);
   window.addEventListener('online', () => network.setOnline(true));
   window.addEventListener('offline', () => network.setOnline(false));
   document.addEventListener('visibilitychange', () => appState.setForeground(!document.hidden));
+  window.addEventListener('keydown', ({ key }) => key === 'Escape' && backButton.press(), true);
 
   // A path such as /c/<id> acts as the link that launched the app.
   links.initialUrl = serverUrl + location.pathname;

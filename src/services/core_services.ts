@@ -58,6 +58,11 @@ export interface LinkService {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+export interface BackButtonService {
+  /** Until it unsubscribes, the latest listener receives Android's back action in place of the stack. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
 export interface CoreServices {
   /** The server's address, without a trailing slash. */
   serverUrl: string;
@@ -75,6 +80,7 @@ export interface CoreServices {
   printer: PrinterService;
   system: SystemService;
   links: LinkService;
+  backButton: BackButtonService;
   /** The text input that keeps a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }

@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress_bar';
 import { Text } from '@/components/ui/text';
 import type { CollectionSummary } from '@/database/queries/collections';
+import { useCurrentMinute } from '@/hooks/use_current_minute';
 import { useFormatters } from '@/hooks/use_formatters';
 import { useDownloadProgress } from '@/hooks/use_sync_status';
 import { spacing } from '@/theme/tokens';
@@ -23,11 +24,12 @@ export const CollectionCard = memo(function CollectionCard({
   const navigation = useNavigation();
   const { formatCount, formatNumber, formatRelativeTime } = useFormatters();
   const download = useDownloadProgress(collection.id);
+  const now = useCurrentMinute();
   const { role } = collection;
 
   const summary = download
     ? `Downloading ${formatNumber(download.downloadedCount)} of ${formatCount(download.totalCount, 'item')}`
-    : `${formatCount(collection.itemCount, 'item')} · Updated ${formatRelativeTime(collection.updatedAt)}`;
+    : `${formatCount(collection.itemCount, 'item')} · Updated ${formatRelativeTime(collection.updatedAt, now)}`;
 
   return (
     <Card onPress={() => navigation.navigate('Container', { collectionId: collection.id })}>

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useListBottomPadding } from '@/components/ui/floating_action';
@@ -32,6 +32,10 @@ export function CollectionList({
   const listRef = useRef<FlatList<CollectionSummary>>(null);
   useScrollToTop(listRef);
 
+  // The list is known to be empty only after a read that follows the first sync.
+  const [isListComplete, setIsListComplete] = useState(false);
+  if (!isListComplete && !isFirstSync && !query.isFetching) setIsListComplete(true);
+
   return (
     <QueryState query={query} skeleton="cards">
       {(allCollections) => {
@@ -47,7 +51,7 @@ export function CollectionList({
             contentContainerStyle={isEmpty ? styles.empty : [styles.cards, { paddingBottom }]}
             ListHeaderComponent={isEmpty ? null : <SearchShortcut />}
             ListFooterComponent={isEmpty ? null : footer}
-            ListEmptyComponent={isFirstSync ? <Skeleton variant="cards" /> : emptyState}
+            ListEmptyComponent={isListComplete ? emptyState : <Skeleton variant="cards" />}
           />
         );
       }}

@@ -20,6 +20,7 @@ export function FirstCollectionState(): ReactElement {
           <Chip
             key={id}
             label={name}
+            accessibilityLabel={`Start from the ${name} template`}
             icon={COLLECTION_ICON_NAMES[icon]}
             onPress={() => navigation.navigate('CollectionEditor', { templateId: id })}
           />

@@ -25,7 +25,7 @@ export function HomeHeader({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   greetingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   greeting: { flex: 1 },
   // Overlaps the lower part of the sync indicator's touch target.

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text_field';
 import { useAuth } from '@/hooks/use_session';
 
@@ -38,24 +39,33 @@ export function EmailStep({
   return (
     <>
       {hasRequestFailed && <Notice tone="warning" message={describeSignInError(request.error)} />}
-      <TextField
-        label="E-mail address"
-        placeholder="you@example.com"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
-        editable={!isEmailFixed}
-        value={email}
-        error={isEmailInvalid ? 'Enter an address like you@example.com' : undefined}
-        onSubmitEditing={sendCode}
-        onChangeText={(text) => {
-          setEmail(text);
-          setIsEmailMissing(false);
-          if (request.isError) request.reset();
-        }}
-      />
+      {isEmailFixed ? (
+        <Text color="textSecondary" align="center">
+          We will send a code to{' '}
+          <Text weight="semibold" color="text">
+            {email}
+          </Text>
+          .
+        </Text>
+      ) : (
+        <TextField
+          label="E-mail address"
+          placeholder="you@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          value={email}
+          error={isEmailInvalid ? 'Enter an address like you@example.com' : undefined}
+          onSubmitEditing={sendCode}
+          onChangeText={(text) => {
+            setEmail(text);
+            setIsEmailMissing(false);
+            if (request.isError) request.reset();
+          }}
+        />
+      )}
       <Button
         label={hasRequestFailed ? 'Try again' : 'Send me a code'}
         isLoading={request.isPending}

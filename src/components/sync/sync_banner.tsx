@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsOnline } from '@/hooks/use_is_online';
 import { useSyncStatus } from '@/hooks/use_sync_status';
 import { createStyles } from '@/theme/create_styles';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -19,6 +20,7 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const route = useRoute();
   const { state } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { icon, sentence } = useSyncSummary();
   if (!BANNER_STATES.includes(state) || ROUTES_WITHOUT_BANNER.includes(route.name)) return null;
 
@@ -32,7 +34,7 @@ export function SyncBanner(): ReactElement | null {
     >
       <Icon name={icon} size={18} color={color} />
       <Text variant="label" weight="regular" color={color} style={styles.sentence}>
-        {sentence}
+        {isWarning && !isOnline ? `Offline. ${sentence}` : sentence}
       </Text>
       <Icon name="chevron-right" size={18} color={color} />
     </Touchable>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,8 +7,9 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useCurrentMinute } from '@/hooks/use_current_minute';
 import { useFormatters } from '@/hooks/use_formatters';
-import { useRefresh } from '@/hooks/use_refresh';
+import { useSession } from '@/hooks/use_session';
 import { useSyncStatus } from '@/hooks/use_sync_status';
 import { createStyles } from '@/theme/create_styles';
 import { radius, spacing } from '@/theme/tokens';
@@ -20,7 +22,9 @@ export function SyncOverview(): ReactElement {
   const { formatRelativeTime } = useFormatters();
   const { isSignInRequired, lastSyncedAt } = useSyncStatus();
   const { icon, color, sentence } = useSyncSummary();
-  const { isRefreshing, refresh } = useRefresh();
+  const now = useCurrentMinute();
+  const { engine } = useSession();
+  const sync = useMutation({ mutationFn: () => engine.syncAll() });
   return (
     <Card isPadded>
       <View style={styles.row}>
@@ -31,7 +35,7 @@ export function SyncOverview(): ReactElement {
           <Text variant="rowTitle">{sentence}</Text>
           {lastSyncedAt ? (
             <Text variant="caption" color="textSecondary">
-              Last synced {formatRelativeTime(lastSyncedAt)}
+              Last synced {formatRelativeTime(lastSyncedAt, now)}
             </Text>
           ) : null}
         </View>
@@ -44,8 +48,8 @@ export function SyncOverview(): ReactElement {
           size="compact"
           icon="sync"
           label="Sync now"
-          isLoading={isRefreshing}
-          onPress={() => refresh()}
+          isLoading={sync.isPending}
+          onPress={() => sync.mutate()}
         />
       )}
     </Card>

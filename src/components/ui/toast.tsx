@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -35,20 +36,29 @@ export function showErrorToast(message: string): void {
   showToast(message, { isError: true });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 const toastConfig: ToastConfig = {
   message: ({ text1, props, isVisible }) =>
     isVisible ? <ToastMessage message={text1} {...(props as ToastOptions)} /> : null,
 };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Toast
-      config={toastConfig}
-      type="message"
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    // The library's own keyboard avoidance covers only iOS.
+    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.host]}>
+      <Toast
+        avoidKeyboard={false}
+        config={toastConfig}
+        type="message"
+        position="bottom"
+        bottomOffset={bottom + BOTTOM_OFFSET}
+      />
+    </KeyboardStickyView>
   );
 }
 
@@ -68,7 +78,7 @@ function ToastMessage({
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >
@@ -82,6 +92,7 @@ function ToastMessage({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  host: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

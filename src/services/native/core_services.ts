@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Share } from 'react-native';
+import { BackHandler, Share } from 'react-native';
 
 import type { CoreServices, HapticEffect } from '../core_services';
 import { createNativeNetwork, nativeAppState } from './connectivity';
@@ -55,6 +55,15 @@ export function createNativeCoreServices(): CoreServices {
       getInitialUrl: Linking.getInitialURL,
       subscribe(listener) {
         const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+        return () => subscription.remove();
+      },
+    },
+    backButton: {
+      subscribe(listener) {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+          listener();
+          return true;
+        });
         return () => subscription.remove();
       },
     },
