@@ -23,6 +23,7 @@ export interface Database {
 
 /** `synchronous = FULL` makes a commit survive a power loss, which WAL's `NORMAL` does not. */
 const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -65536;

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { Pool } from 'pg';
 
+import { createEmailAddress } from '../support/api_account';
+import { ADD_WRITER_STATEMENT } from '../support/memberships';
 import type { ServerProcess, SignedInUser } from '../support/server_process';
 
 /** The server and three sessions. Consecutive schedules reuse it; concurrent ones each have one. */
@@ -10,14 +10,14 @@ export interface SimulationEnvironment {
   ownerPhone: SignedInUser;
   ownerTablet: SignedInUser;
   member: SignedInUser;
-  /** Gives `member` the WRITE role, without the detour of an invitation by e-mail. */
+  /** Gives `member` the WRITE role. */
   addMember(collectionId: string): Promise<void>;
   dispose(): Promise<void>;
 }
 
 export async function createEnvironment(server: ServerProcess): Promise<SimulationEnvironment> {
-  const ownerEmail = `${randomUUID()}@example.test`;
-  const member = await server.signIn(`${randomUUID()}@example.test`);
+  const ownerEmail = createEmailAddress();
+  const member = await server.signIn(createEmailAddress());
   const pool = new Pool({ connectionString: server.databaseUrl, max: 1 });
   return {
     serverUrl: server.url,
@@ -25,10 +25,7 @@ export async function createEnvironment(server: ServerProcess): Promise<Simulati
     ownerTablet: await server.signIn(ownerEmail),
     member,
     async addMember(collectionId) {
-      await pool.query(
-        "INSERT INTO memberships (collection_id, user_id, role) VALUES ($1, $2, 'WRITE')",
-        [collectionId, member.user.id],
-      );
+      await pool.query(ADD_WRITER_STATEMENT, [collectionId, member.user.id]);
     },
     dispose: () => pool.end(),
   };

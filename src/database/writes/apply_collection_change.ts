@@ -29,12 +29,15 @@ export async function createCollection(
   });
 }
 
-export function applyCollectionChange(
+export async function applyCollectionChange(
   rows: CollectionRows,
   change: ChangeOf<'collection.update' | 'collection.watch' | 'collection.delete'>,
 ): Promise<void> {
   switch (change.kind) {
     case 'collection.update':
+      await rows.containers.update(change.id, (root) => ({
+        name: change.properties.name ?? root.name,
+      }));
       return rows.collections.update(change.id, () => change.properties);
     case 'collection.watch':
       return rows.collections.update(change.id, () => ({ isWatched: change.isWatched }));

@@ -65,11 +65,10 @@ async function editItems(
 async function reorderItem(rows: CollectionRows, change: ChangeOf<'item.reorder'>): Promise<void> {
   const movedItem = await rows.items.get(change.id);
   if (!movedItem) return;
-  const siblings = await rows.findItemsIn([movedItem.containerId]);
+  const siblings = await rows.listItemPositions(movedItem.containerId);
   const positions = indexById(computeReorderedPositions(siblings, change.id, change.afterId));
-  for (const item of siblings) {
-    const newPosition = positions.get(item.id);
-    if (newPosition) rows.items.replace({ ...item, ...newPosition });
+  for (const item of await rows.items.getMany(Array.from(positions.keys()))) {
+    rows.items.replace({ ...item, ...positions.get(item.id) });
   }
 }
 

@@ -25,13 +25,17 @@ export function overwriteOnConflict(properties: readonly string[]): SQL {
 async function runInBatches<Row>(
   rows: readonly Row[],
   properties: readonly (keyof Row)[],
-  runStatement: (tuplesJson: string) => Promise<unknown>,
+  runStatement: (tuples: SQL) => Promise<unknown>,
 ): Promise<void> {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const tuples = rows
       .slice(start, start + ROWS_PER_STATEMENT)
       .map((row) => properties.map((property) => row[property]));
-    await runStatement(JSON.stringify(tuples));
+    // json_each renders `value` again for each reference to it. OFFSET keeps SQLite from flattening
+    // the subquery, so that each tuple is converted once.
+    await runStatement(
+      sql`(SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(tuples)}) LIMIT -1 OFFSET 0)`,
+    );
   }
 }
 
@@ -45,10 +49,10 @@ export function insertRows<Row>(
   const columns = sql.raw(properties.map(toSnakeCase).join(', '));
   const values = sql.raw(properties.map((_property, index) => `value ->> ${index}`).join(', '));
   // Without a WHERE clause, SQLite would parse ON CONFLICT as a join constraint.
-  return runInBatches(rows, properties, (tuplesJson) =>
+  return runInBatches(rows, properties, (tuples) =>
     transaction.run(sql`
       INSERT INTO ${table} (${columns})
-      SELECT ${values} FROM json_each(${tuplesJson}) WHERE true ${conflictClause}`),
+      SELECT ${values} FROM ${tuples} WHERE true ${conflictClause}`),
   );
 }
 
@@ -62,9 +66,9 @@ export function updateRows<Row extends { id: string }>(
   const assignments = properties.map(
     (property, index) => `${toSnakeCase(property)} = tuple.value ->> ${index + 1}`,
   );
-  return runInBatches(rows, ['id', ...properties], (tuplesJson) =>
+  return runInBatches(rows, ['id', ...properties], (tuples) =>
     transaction.run(sql`
       UPDATE ${table} SET ${sql.raw(assignments.join(', '))}
-      FROM json_each(${tuplesJson}) AS tuple WHERE ${table}.id = tuple.value ->> 0`),
+      FROM ${tuples} AS tuple WHERE ${table}.id = tuple.value ->> 0`),
   );
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNull, max, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Container, Field, Item } from '@domain/model';
-import { getNextPosition } from '@domain/positions';
+import { getNextPosition, type Positioned } from '@domain/positions';
 
 import type { Queryable } from '../database';
 import {
@@ -92,22 +92,38 @@ export class CollectionRows {
     return position;
   }
 
+  /** The container's items outside the trash, read from an index without loading their rows. */
+  async listItemPositions(containerId: string): Promise<Positioned[]> {
+    const unloadedItems = await this.transaction
+      .select({ id: items.id, position: items.position })
+      .from(items)
+      .where(this.isUnloadedItemIn(containerId));
+    return [...unloadedItems, ...this.getLoadedItemsIn(containerId)];
+  }
+
   private async readLastItemPosition(containerId: string): Promise<number> {
-    const loadedIds = this.items.getEntries().map((entry) => entry.id);
-    const stored = await this.transaction
+    const [unloaded] = await this.transaction
       .select({ position: max(items.position) })
       .from(items)
-      .where(
-        and(
-          eq(items.containerId, containerId),
-          isNull(items.deletedAt),
-          not(isOneOf(items.id, loadedIds)),
-        ),
-      )
-      .get();
+      .where(this.isUnloadedItemIn(containerId));
+    return this.getLoadedItemsIn(containerId).reduce(
+      (last, item) => Math.max(last, item.position),
+      unloaded?.position ?? 0,
+    );
+  }
+
+  private isUnloadedItemIn(containerId: string): SQL | undefined {
+    const loadedIds = this.items.getEntries().map((entry) => entry.id);
+    return and(
+      eq(items.containerId, containerId),
+      isNull(items.deletedAt),
+      not(isOneOf(items.id, loadedIds)),
+    );
+  }
+
+  private getLoadedItemsIn(containerId: string): Item[] {
     return this.items
       .getLoaded()
-      .filter((item) => item.containerId === containerId && item.deletedAt === null)
-      .reduce((last, item) => Math.max(last, item.position), stored?.position ?? 0);
+      .filter((item) => item.containerId === containerId && item.deletedAt === null);
   }
 }
