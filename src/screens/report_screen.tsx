@@ -28,7 +28,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         <EmptyState
           illustration="box"
           title="Nothing to report yet"
-          message={`Once ${name} has items, you can print them or save them as a PDF.`}
+          message="Once there are items here, you can print them or save them as a PDF."
         />,
       );
     }

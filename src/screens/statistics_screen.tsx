@@ -27,7 +27,7 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
         <EmptyState
           illustration="chart"
           title="Nothing to count yet"
-          message={`Totals and charts appear once ${name} has items.`}
+          message="Totals and charts appear once there are items here."
         />
       );
     }

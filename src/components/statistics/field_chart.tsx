@@ -77,12 +77,14 @@ export function FieldChart({ fields, ...chartProps }: ChartProps & { fields: Fie
   if (!field) return null;
   return (
     <StatisticsSection title={`By ${field.label}`}>
-      <FieldChips
-        fields={fields}
-        selectedId={field.id}
-        purpose="Chart of"
-        onSelect={setSelectedId}
-      />
+      {fields.length > 1 && (
+        <FieldChips
+          fields={fields}
+          selectedId={field.id}
+          purpose="Chart of"
+          onSelect={setSelectedId}
+        />
+      )}
       <ValueBars {...chartProps} field={field} />
     </StatisticsSection>
   );

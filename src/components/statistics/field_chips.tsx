@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -7,15 +7,19 @@ import type { Field } from '@domain/model';
 
 interface FieldChipsProps {
   fields: Field[];
-  selectedId: string;
+  selectedId: string | undefined;
   /** Precedes the field's label for screen readers, such as `Total of`. */
   purpose: string;
   onSelect: (fieldId: string) => void;
 }
 
 /** Chooses one field. The row scrolls past the screen's margin. */
-export function FieldChips({ fields, selectedId, purpose, onSelect }: FieldChipsProps): ReactNode {
-  if (fields.length < 2) return null;
+export function FieldChips({
+  fields,
+  selectedId,
+  purpose,
+  onSelect,
+}: FieldChipsProps): ReactElement {
   return (
     <View style={styles.row}>
       <ChipRow isScrollable>

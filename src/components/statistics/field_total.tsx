@@ -42,7 +42,7 @@ function Total({ container, field, isMultiplied }: TotalProps): ReactElement {
   );
 }
 
-/** The total of one number field, at first of the first one that holds money. */
+/** The total of one number field. Only an amount of money is preselected: years have no total. */
 export function FieldTotal({
   container,
   fields,
@@ -51,31 +51,37 @@ export function FieldTotal({
   fields: Field[];
 }): ReactNode {
   const [selectedId, setSelectedId] = useState<string>();
-  const [isMultiplied, setIsMultiplied] = useState(false);
+  const [isMultiplied, setIsMultiplied] = useState(true);
   const numberFields = fields.filter(({ type }) => type === 'number');
   const field =
-    numberFields.find(({ id }) => id === selectedId) ??
-    numberFields.find(isCurrencyFormat) ??
-    numberFields.at(-1);
-  if (!field) return null;
+    numberFields.find(({ id }) => id === selectedId) ?? numberFields.find(isCurrencyFormat);
+  if (numberFields.length === 0) return null;
 
   return (
-    <StatisticsSection title={`Total ${field.label}`}>
-      <FieldChips
-        fields={numberFields}
-        selectedId={field.id}
-        purpose="Total of"
-        onSelect={setSelectedId}
-      />
-      <Card isPadded>
-        <Total container={container} field={field} isMultiplied={isMultiplied} />
-        <Divider />
-        <SwitchRow
-          label="Multiply by quantity held"
-          value={isMultiplied}
-          onValueChange={setIsMultiplied}
+    <StatisticsSection title={field ? `Total ${field.label}` : 'Totals'}>
+      {(!field || numberFields.length > 1) && (
+        <FieldChips
+          fields={numberFields}
+          selectedId={field?.id}
+          purpose="Total of"
+          onSelect={setSelectedId}
         />
-      </Card>
+      )}
+      {field ? (
+        <Card isPadded>
+          <Total container={container} field={field} isMultiplied={isMultiplied} />
+          <Divider />
+          <SwitchRow
+            label="Multiply by quantity held"
+            value={isMultiplied}
+            onValueChange={setIsMultiplied}
+          />
+        </Card>
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          Choose a field to add up.
+        </Text>
+      )}
     </StatisticsSection>
   );
 }
