@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CoreDependencies } from '../src/context.ts';
 import type { SharingDependencies } from '../src/modules/sharing.ts';
 import { FakePushTransport } from './fake_push_transport.ts';
+import { seedCollectors } from './seed/collectors.ts';
 import type { StandIns } from './stand_ins.ts';
 
 export interface SharingStandIns extends StandIns<SharingDependencies> {
@@ -23,6 +24,7 @@ export async function createSharingStandIns(_core: CoreDependencies): Promise<Sh
       relyingParty: { id: 'localhost', origins: [PREVIEW_ORIGIN] },
       operatorEmail: OPERATOR_EMAIL,
     },
+    seed: seedCollectors,
     registerRoutes(app) {
       app.get(
         '/dev/push',

@@ -23,7 +23,7 @@ const COVER_COUNT = 3;
 const cursorSchema = z.tuple([z.string().regex(/^\d{1,14}$/), idSchema]);
 
 /** Starts from `photos`, so that a large collection without any costs one index probe. */
-const coverPhotos = sql<Photo[]>`array(
+export const coverPhotos = sql<Photo[]>`array(
   select item.photos -> 0
   from ${photos} photo
   join ${items} item on item.id = photo.item_id
@@ -76,9 +76,7 @@ export async function listPublicCollections(
         notExists(hiddenOwner),
         scope === 'watched' ? exists(watch) : undefined,
         cursor === undefined ? undefined : buildCursorCondition(cursor),
-        ...getQueryWords(query).map((word) =>
-          like(sql`lower(${collections.name})`, toLikePattern(word)),
-        ),
+        ...getQueryWords(query).map((word) => like(collections.searchText, toLikePattern(word))),
       ),
     )
     .orderBy(desc(collections.updatedAt), desc(collections.id))
