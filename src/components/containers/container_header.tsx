@@ -12,12 +12,18 @@ import { hasPermission } from '@domain/roles';
 
 import { ContainerMenu } from './container_menu';
 import { ContainerTools } from './container_tools';
-import { useCollectionMenuActions } from './use_collection_menu_actions';
+import { useCollectionMenuGroups } from './use_collection_menu_groups';
 
 interface ContainerHeaderProps {
   collection: LocalCollection;
   container: ContainerDetails;
   onSelectItems: () => void;
+}
+
+function joinGroups(groups: SheetAction[][]): SheetAction[] {
+  return groups.flatMap((group) =>
+    group.map((action, index) => ({ ...action, hasDivider: index === 0 })),
+  );
 }
 
 export function ContainerHeader({
@@ -26,7 +32,7 @@ export function ContainerHeader({
   onSelectItems,
 }: ContainerHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const collectionActions = useCollectionMenuActions(collection);
+  const collectionGroups = useCollectionMenuGroups(collection);
   const { sharingActions, exitActions, reportSheet } = useSharingMenu(collection);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = (): void => setIsMenuOpen(false);
@@ -62,7 +68,7 @@ export function ContainerHeader({
         container={container}
         onDeleted={() => navigation.goBack()}
         actionsBefore={canSelect ? [selectAction] : []}
-        actionsAfter={[...sharingActions, ...collectionActions, ...exitActions]}
+        actionsAfter={joinGroups([sharingActions, ...collectionGroups, exitActions])}
       >
         <ContainerTools
           collectionId={collection.id}

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
 
 import { createSelectionStore, type SelectionStore } from '@/hooks/selection_store';
+import { useServices } from '@/hooks/use_services';
 
 interface Selection {
   selection: SelectionStore;
@@ -12,6 +12,7 @@ interface Selection {
 
 /** A screen's selection. It ends on Android's back action and when `canEdit` becomes false. */
 export function useSelection(canEdit: boolean): Selection {
+  const { backButton } = useServices();
   const [selection] = useState(createSelectionStore);
   const isSelecting = useStore(selection, ({ isActive }) => isActive);
 
@@ -21,13 +22,8 @@ export function useSelection(canEdit: boolean): Selection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        selection.getState().exit();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, selection]),
+      if (isSelecting) return backButton.subscribe(selection.getState().exit);
+    }, [backButton, isSelecting, selection]),
   );
 
   return { selection, isSelecting };

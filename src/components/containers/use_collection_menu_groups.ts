@@ -6,8 +6,8 @@ import { hasPermission, type Permission } from '@domain/roles';
 
 type GuardedAction = SheetAction & { permission: Permission };
 
-/** The menu entries that concern the whole collection, for the user's current role. */
-export function useCollectionMenuActions(collection: LocalCollection): SheetAction[] {
+/** The groups of menu entries that concern the whole collection, for the user's current role. */
+export function useCollectionMenuGroups(collection: LocalCollection): SheetAction[][] {
   const { navigate } = useNavigation();
   const params = { collectionId: collection.id };
 
@@ -46,11 +46,25 @@ export function useCollectionMenuActions(collection: LocalCollection): SheetActi
         onPress: () => navigate('Trash', params),
       },
     ],
+    [
+      {
+        label: 'Import a spreadsheet',
+        icon: 'table-arrow-down',
+        permission: 'editContent',
+        onPress: () => navigate('Import', params),
+      },
+      {
+        label: 'Backup',
+        icon: 'cloud-upload-outline',
+        permission: 'manageCollection',
+        onPress: () => navigate('Backup', params),
+      },
+    ],
   ];
 
-  return groups.flatMap((group) =>
+  return groups.map((group) =>
     group
       .filter(({ permission }) => hasPermission(collection.role, permission))
-      .map(({ permission, ...action }, index) => ({ ...action, hasDivider: index === 0 })),
+      .map(({ permission, ...action }) => action),
   );
 }
