@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -46,19 +45,15 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    // The library's own keyboard avoidance covers only iOS.
-    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast
-        avoidKeyboard={false}
-        config={toastConfig}
-        type="message"
-        position="bottom"
-        bottomOffset={bottom + BOTTOM_OFFSET}
-      />
-    </KeyboardStickyView>
+    <Toast
+      config={toastConfig}
+      type="message"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      keyboardOffset={BOTTOM_OFFSET}
+    />
   );
 }
 
@@ -92,7 +87,6 @@ function ToastMessage({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  host: { pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
