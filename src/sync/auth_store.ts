@@ -6,7 +6,7 @@ import { type Credentials, requestSignInCode, type User, verifySignInCode } from
 import type { Services } from '@/services/services';
 
 import { type OpenSession, openSession } from './session';
-import { readSession, storeSession } from './session_storage';
+import { deleteSession, readSession, storeSession } from './session_storage';
 
 export interface Session extends Pick<OpenSession, 'database' | 'api' | 'engine' | 'onSignOut'> {
   user: User;
@@ -70,9 +70,12 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
     }
 
     async function signOut(): Promise<void> {
-      await current?.destroy();
+      await deleteSession(services);
+      // The screens unmount at once, so none of them reads the database while it is being closed.
+      const destruction = current?.destroy();
       current = null;
       set({ status: 'signedOut', session: null });
+      await destruction;
     }
 
     return {

@@ -7,7 +7,7 @@ import type { Change } from '@/database/change';
 import type { Queryable } from '@/database/database';
 import { type ChangeFailure, type PendingChange, pendingChanges } from '@/database/schema/sync';
 
-import { rebasePatch } from './queue/retry_problem';
+import { type Conflict, readConflict } from './queue/conflicts';
 
 export interface ChangeSummary {
   id: string;
@@ -58,35 +58,24 @@ function selectEntries(database: Queryable, condition: SQL): Promise<PendingChan
     .limit(MAX_LISTED_CHANGES);
 }
 
-function getProblemDetails({ type, details }: ChangeFailure): ProblemDetails {
-  switch (type) {
-    case 'conflict':
-      return {
-        type,
-        serverItem: details.item as Item,
-        updatedByName: typeof details.updatedByName === 'string' ? details.updatedByName : null,
-      };
-    case 'containerChanged':
-      return {
-        type,
-        containerCount: Number(details.containerCount),
-        itemCount: Number(details.itemCount),
-      };
-    default:
-      return { type };
+function getProblemDetails(
+  { type, details }: ChangeFailure,
+  conflict: Conflict | null,
+): ProblemDetails {
+  if (conflict) {
+    const updatedByName = typeof details.updatedByName === 'string' ? details.updatedByName : null;
+    return { type: 'conflict', serverItem: conflict.serverItem, updatedByName };
   }
+  if (type === 'containerChanged') {
+    const { containerCount, itemCount } = details;
+    return { type, containerCount: Number(containerCount), itemCount: Number(itemCount) };
+  }
+  return { type: type === 'conflict' ? 'rejected' : type };
 }
 
 function describeFailure(failure: ChangeFailure): string {
   if (failure.type === 'bulkConflict') return 'These items were changed by another user.';
   return describeError(failure.type === 'serverRestored' ? { code: 'epoch_changed' } : failure);
-}
-
-/** For a conflict, the change as Reapply would send it. */
-function getDisplayedChange({ change, context }: PendingChange, details: ProblemDetails): Change {
-  if (details.type !== 'conflict' || change.kind !== 'item.update') return change;
-  const properties = rebasePatch(change.properties, context.previousTags, details.serverItem);
-  return { ...change, properties };
 }
 
 export async function getProblem(database: Queryable, id: string): Promise<SyncProblem | null> {
@@ -95,12 +84,12 @@ export async function getProblem(database: Queryable, id: string): Promise<SyncP
   if (!entry?.failure) return null;
 
   const [total] = await database.select({ count: count() }).from(pendingChanges).where(isInProblem);
-  const details = getProblemDetails(entry.failure);
+  const conflict = await readConflict(database, entry);
   return {
     ...summarizeChange(entry),
-    ...details,
+    ...getProblemDetails(entry.failure, conflict),
     id,
-    change: getDisplayedChange(entry, details),
+    change: conflict?.change ?? entry.change,
     message: describeFailure(entry.failure),
     errorCode: entry.failure.code,
     dependents: dependents.map(summarizeChange),

@@ -4,7 +4,7 @@ import { type Database, openDatabase } from '@/database/database';
 import type { Unsubscribe } from '@/services/core_services';
 import type { Services } from '@/services/services';
 
-import { deleteSession, getDatabaseFileName } from './session_storage';
+import { getDatabaseFileName } from './session_storage';
 import type { SyncContext } from './sync_context';
 import { SyncEngine } from './sync_engine';
 import { createSyncStore } from './sync_store';
@@ -21,7 +21,7 @@ export interface OpenSession {
   /** Continues with a new token or profile of the same account. */
   renew(credentials: Credentials): void;
   close(): Promise<void>;
-  /** Closes the session and deletes its token and its database. */
+  /** Revokes the token, runs the clean-ups that are registered now, and deletes the database. */
   destroy(): Promise<void>;
 }
 
@@ -88,7 +88,6 @@ export async function openSession(
       store.setState({ isSignInRequired: false });
     },
     async destroy() {
-      await deleteSession(services);
       stopEngine();
       // Signing out works offline: the token is gone from the device even if revoking it fails.
       const revocation = services.network.isOnline() ? revokeSession(api) : undefined;

@@ -48,6 +48,18 @@ describe('a conflict', () => {
     });
   });
 
+  test('is reapplied on top of an edit that was pulled after it', async () => {
+    const { phone, tablet, item } = await createSyncedPhones(getServer());
+    await tablet.submitAndSync(buildItemUpdate(item, { name: 'Theirs' }));
+    await phone.submitAndSync(buildItemUpdate(item, { name: 'Mine' }));
+    await tablet.submitAndSync(buildItemUpdate(item, { qtyWanted: 9 }));
+    await phone.sync();
+
+    await phone.retryProblems();
+
+    expect(await phone.getItem(item.id)).toMatchObject({ name: 'Mine', qtyWanted: 9 });
+  });
+
   test('in a bulk edit skips only the changed items', async () => {
     const { phone, tablet, item, collectionId } = await createSyncedPhones(getServer());
     const other = buildItemCreation(collectionId);

@@ -21,7 +21,8 @@ async function pullFromCursor(
     }
     if (!hasStatus(error, 404)) throw error;
     // The epoch tells a deleted or unshared collection from one that a restore lost.
-    const { epoch } = await fetchCollectionList(context.api);
+    const { epoch, collections } = await fetchCollectionList(context.api);
+    if (collections.some(({ id }) => id === collectionId)) throw error;
     await removeCollection(context, collectionId, epoch);
     return false;
   }

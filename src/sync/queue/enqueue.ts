@@ -26,6 +26,8 @@ export interface QueueRequest {
   id?: string;
   change: Change;
   needsValidation?: boolean;
+  /** Replaces the pulled revision as the base of a container deletion. */
+  seenRevision?: number;
 }
 
 /** Applies `requests` to the tables and appends them to the queue. */
@@ -37,9 +39,10 @@ export async function enqueueChanges(
   const queuedAt = new Date().toISOString();
   const entries: NewPendingChange[] = [];
   await rows.fields.getAll();
-  for (const { id = createId(), change, needsValidation } of requests) {
+  for (const { id = createId(), change, needsValidation, seenRevision } of requests) {
     if (needsValidation) await validateChange(rows, change);
     const context = await captureChangeContext(rows, change);
+    context.seenRevision = seenRevision ?? context.seenRevision;
     entries.push({ id, collectionId: rows.collectionId, change, context, queuedAt });
     await applyChange(rows, change, { author: user, queuedAt });
   }
@@ -58,7 +61,7 @@ export function submitChanges(
     const replaced = replacedProblemId ? await takeProblem(transaction, replacedProblemId) : [];
     const dataChange = await enqueueChanges(context, rows, [
       ...changes.map((change) => ({ change, needsValidation: true })),
-      ...replaced.slice(1),
+      ...replaced.filter(({ id }) => id !== replacedProblemId),
     ]);
     await checkLimits(rows, changes);
     if (draftKey) await deleteDraft(transaction, draftKey);

@@ -1,33 +1,11 @@
-import type { Item, ItemPatch } from '@domain/model';
-import { removeTags } from '@domain/tags';
-
 import type { Change } from '@/database/change';
 import type { PendingChange } from '@/database/schema/sync';
-import type { ChangeOf } from '@/database/writes/change_origin';
 import { CollectionRows } from '@/database/writes/collection_rows';
 
 import { commitAndPublish, type SyncContext } from '../sync_context';
+import { readConflict } from './conflicts';
 import { enqueueChanges, type QueueRequest } from './enqueue';
 import { takeProblem } from './problem_entries';
-
-/** Adds and removes the tags that the user did, and keeps the other user's. */
-export function rebasePatch(
-  patch: ItemPatch,
-  previousTags: readonly string[] | undefined,
-  serverItem: Item,
-): ItemPatch {
-  if (!patch.tags || !previousTags) return patch;
-  const keptTags = removeTags(serverItem.tags, removeTags(previousTags, patch.tags));
-  const addedTags = removeTags(patch.tags, [...previousTags, ...keptTags]);
-  return { ...patch, tags: [...keptTags, ...addedTags] };
-}
-
-/** Builds on the server copy that the user compared with, so a newer edit conflicts again. */
-function reapplyUpdate(entry: PendingChange, change: ChangeOf<'item.update'>): Change {
-  const serverItem = entry.failure?.details.item as Item;
-  const properties = rebasePatch(change.properties, entry.context.previousTags, serverItem);
-  return { ...change, baseVersion: serverItem.version, properties };
-}
 
 /** Another device may have sent the same lost row already. */
 async function isAlreadyCreated(rows: CollectionRows, change: Change): Promise<boolean> {
@@ -43,8 +21,11 @@ async function createRetryRequests(
   entry: PendingChange,
 ): Promise<QueueRequest[]> {
   const { id, change, failure } = entry;
-  if (failure?.type === 'conflict' && change.kind === 'item.update') {
-    return [{ change: reapplyUpdate(entry, change) }];
+  const conflict = await readConflict(rows.transaction, entry);
+  if (conflict) return [{ change: conflict.change }];
+  if (failure?.type === 'containerChanged') {
+    // The user has confirmed the counts of that revision, and of no later one.
+    return [{ id, change, seenRevision: Number(failure.details.revision) }];
   }
   if (change.kind === 'items.edit' && change.action.type === 'delete') {
     const deletionId = failure?.type === 'bulkConflict' ? createId() : change.action.deletionId;
