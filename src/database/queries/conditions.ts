@@ -8,11 +8,6 @@ export interface ItemScope {
   containerId?: string;
 }
 
-/** `IN` with one JSON parameter, since SQLite limits the number of parameters of a statement. */
-export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
-}
-
 /**
  * A subquery of `containerId` and its descendants outside the trash. A container has one parent, so
  * a cycle can only lead back to `containerId`.

@@ -7,7 +7,7 @@ import { indexById } from '@domain/tree';
 
 import type { Queryable } from '../database';
 import { collections, itemColumns, items } from '../schema/catalogue';
-import { isInList } from './conditions';
+import { isOneOf } from '../writes/bulk_statements';
 import { addPaths, type LocatedItem } from './container_paths';
 
 /** One page of a list. `nextCursor` is `null` on the last page. */
@@ -28,7 +28,7 @@ export async function readItem(reader: Queryable, itemId: string): Promise<Item 
 export async function readItemsByIds(reader: Queryable, itemIds: string[]): Promise<Item[]> {
   if (itemIds.length === 0) return [];
   const itemsById = indexById(
-    await reader.select(itemColumns).from(items).where(isInList(items.id, itemIds)),
+    await reader.select(itemColumns).from(items).where(isOneOf(items.id, itemIds)),
   );
   return itemIds.flatMap((id) => itemsById.get(id) ?? []);
 }
@@ -51,7 +51,7 @@ export async function readItemsByBarcode(
     .from(items)
     .where(
       and(
-        isInList(items.barcodeKey, listEquivalentBarcodes(barcode)),
+        isOneOf(items.barcodeKey, listEquivalentBarcodes(barcode)),
         // The unary plus keeps SQLite on the barcode index.
         sql`+${items.collectionId} IN ${collectionIds}`,
         isNull(items.deletedAt),

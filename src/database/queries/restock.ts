@@ -2,7 +2,7 @@ import { and, count, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../database';
 import { itemColumns, items } from '../schema/catalogue';
-import { isInList } from './conditions';
+import { isOneOf } from '../writes/bulk_statements';
 import { addPaths, type LocatedItem } from './container_paths';
 import { ITEM_PAGE_SIZE, type ItemPage } from './items';
 import { type ContainerItemCount, readContainersInTreeOrder } from './tree_order';
@@ -51,7 +51,7 @@ export async function readRestockPage(
   const rows = await reader
     .select(itemColumns)
     .from(items)
-    .where(and(needsRestock(collectionId), isInList(items.containerId, containerIds)))
+    .where(and(needsRestock(collectionId), isOneOf(items.containerId, containerIds)))
     .orderBy(
       sql`instr(${containerIds.join()}, ${items.containerId})`,
       items.nameSortKey,
