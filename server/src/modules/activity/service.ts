@@ -1,7 +1,8 @@
-import { and, arrayContains, desc, eq, getTableColumns, lt } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, lt, ne } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { activities, users } from '../../database/schema/index.ts';
+import { activities, items, users } from '../../database/schema/index.ts';
 import type { Activity } from '../../domain/activity.ts';
+import { ApiError } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
 
 const PAGE_SIZE = 50;
@@ -18,6 +19,11 @@ export async function listActivities(
   access: Access,
   { itemId, cursor }: { itemId?: string; cursor?: string },
 ): Promise<ActivityPage> {
+  const isInOtherCollection =
+    itemId && and(eq(items.id, itemId), ne(items.collectionId, access.collection.id));
+  if (isInOtherCollection && (await executor.$count(items, isInOtherCollection)) > 0) {
+    throw new ApiError('not_found', `Item ${itemId} is not in this collection.`);
+  }
   const { collectionId, itemIds, ...columns } = getTableColumns(activities);
   const rows = await executor
     .select({ ...columns, userName: users.displayName })

@@ -1,9 +1,11 @@
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { defineStatement, type Executor } from '../../database/connection.ts';
 import { containers } from '../../database/schema/index.ts';
 import { isAnyId } from '../../database/sql.ts';
 import type { PropertyChange } from '../../domain/activity.ts';
 import type { Container } from '../../domain/model.ts';
-import { ApiError } from '../../http/api_error.ts';
+import { ApiError, requireFound } from '../../http/api_error.ts';
+import type { Access } from '../collections/access.ts';
 import type { Write } from '../sync/write.ts';
 
 export type ContainerRow = typeof containers.$inferSelect;
@@ -28,24 +30,47 @@ export function toContainer({
   };
 }
 
-/** Throws `container_not_found` for a container in the trash or in another collection. */
-export async function requireLiveContainer(write: Write, id: string): Promise<ContainerRow> {
-  const [container] = await write.transaction
+const selectLiveContainer = defineStatement((executor) =>
+  executor
     .select()
     .from(containers)
     .where(
       and(
-        eq(containers.id, id),
-        eq(containers.collectionId, write.collection.id),
+        eq(containers.id, sql.placeholder('id')),
+        eq(containers.collectionId, sql.placeholder('collectionId')),
         isNull(containers.deletedAt),
       ),
-    );
+    )
+    .prepare('select_live_container'),
+);
+
+async function findLiveContainer(
+  executor: Executor,
+  collectionId: string,
+  id: string,
+): Promise<ContainerRow | undefined> {
+  return (await selectLiveContainer(executor).execute({ id, collectionId }))[0];
+}
+
+/** Throws `container_not_found` for a container in the trash or in another collection. */
+export async function requireLiveContainer(write: Write, id: string): Promise<ContainerRow> {
+  const container = await findLiveContainer(write.transaction, write.collection.id, id);
   if (!container)
     throw new ApiError(
       'container_not_found',
       `Container ${id} is deleted or not in this collection.`,
     );
   return container;
+}
+
+/** Throws `not_found` for a container in the trash or in another collection. */
+export async function requireVisibleContainer(
+  executor: Executor,
+  { collection }: Access,
+  id: string,
+): Promise<void> {
+  if (id !== collection.id)
+    requireFound(await findLiveContainer(executor, collection.id, id), `Container ${id}`);
 }
 
 /**

@@ -4,6 +4,7 @@ import { fieldValues, items } from '../../database/schema/index.ts';
 import type { Item, ItemSort } from '../../domain/model.ts';
 import { requireFound } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
+import { requireVisibleContainer } from '../containers/lookup.ts';
 import { listFields } from '../fields/reading.ts';
 import { getItemJson } from './item_json.ts';
 import { isLiveItem, queryItems } from './reading.ts';
@@ -100,5 +101,6 @@ export async function listItems(
           offset,
           limit,
         });
+  if (rows.length === 0) await requireVisibleContainer(executor, access, containerId);
   return { items: rows.slice(0, listing.limit), hasMore: rows.length === limit };
 }

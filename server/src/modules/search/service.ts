@@ -6,7 +6,7 @@ import type { Item } from '../../domain/model.ts';
 import { getQueryWords, toLikePattern } from '../../domain/search.ts';
 import { normalizeTags } from '../../domain/tags.ts';
 import type { Access } from '../collections/access.ts';
-import { selectSubtreeIds } from '../containers/lookup.ts';
+import { requireVisibleContainer, selectSubtreeIds } from '../containers/lookup.ts';
 import { NAME_ORDER } from '../items/listing.ts';
 import { queryItems } from '../items/reading.ts';
 import { isTag } from '../tags/service.ts';
@@ -59,5 +59,6 @@ export async function searchItems(
     orderBy: NAME_ORDER,
     limit: limit + 1,
   });
+  if (rows.length === 0) await requireVisibleContainer(executor, access, containerId);
   return { items: rows.slice(0, limit), isTruncated: rows.length > limit };
 }
