@@ -10,6 +10,8 @@ const QUOTED_FORMULA = /^="([^"]*)"$/;
 /** Control characters other than tab and line ends; PostgreSQL cannot store NUL. */
 const CONTROL_CHARACTERS = /[^\P{Cc}\t\r\n]/gu;
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 const EMPTY_MARKER = /^(n\/?a|n\.a\.|#n\/a|null|nan|none|\\n|[-–—?]+|0000-00-00( 00:00:00)?)$/i;
 
 /** Prefixes a quote to text that a spreadsheet would evaluate. `normalizeCell` removes it. */
@@ -18,9 +20,14 @@ export function guardFormula(text: string): string {
 }
 
 export function normalizeCell(rawText: string): string {
-  const text = rawText.replace(CONTROL_CHARACTERS, '').toWellFormed().normalize('NFC').trim();
+  const text = normalizeCharacters(rawText).trim();
   if (text.startsWith("'") && FORMULA_START.test(text)) return text.slice(1);
   return QUOTED_FORMULA.exec(text)?.[1]?.trim() ?? text;
+}
+
+function normalizeCharacters(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text;
+  return text.replace(CONTROL_CHARACTERS, '').toWellFormed().normalize('NFC');
 }
 
 /** Whether the cell stands for a missing value, such as `NA`. Text columns keep such cells. */

@@ -1,4 +1,4 @@
-import { buildCalendarDate } from '../../../domain/dates.ts';
+import { buildCalendarDate, isCalendarDate } from '../../../domain/dates.ts';
 import type { Cell } from './cell.ts';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
@@ -44,6 +44,7 @@ const MONTH_NUMBERS = new Map(
 /** Reads a complete calendar date. `dateOrder` decides only for all-numeric, year-last dates. */
 export function readDateCell(cell: Cell, dateOrder: DateOrder): DateReading | null {
   if (typeof cell === 'number') return null;
+  if (isCalendarDate(cell)) return { value: cell, hasTime: false, hasShortYear: false };
   const time = TIME.exec(cell);
   const parts = splitDate(time ? cell.slice(0, time.index) : cell, dateOrder);
   if (!parts) return null;
@@ -73,10 +74,11 @@ function splitDate(text: string, dateOrder: DateOrder): DateParts | null {
     const [day, month] = dateOrder === 'dayFirst' ? [first, second] : [second, first];
     return [year, Number(month), Number(day)];
   }
-  const dayFirst = DAY_MONTH_NAME.exec(text);
-  if (dayFirst) return [dayFirst[3] ?? '', getMonthNumber(dayFirst[2]), Number(dayFirst[1])];
   const monthFirst = MONTH_NAME_DAY.exec(text);
-  return monthFirst && [monthFirst[3] ?? '', getMonthNumber(monthFirst[1]), Number(monthFirst[2])];
+  if (monthFirst)
+    return [monthFirst[3] ?? '', getMonthNumber(monthFirst[1]), Number(monthFirst[2])];
+  const dayFirst = DAY_MONTH_NAME.exec(text);
+  return dayFirst && [dayFirst[3] ?? '', getMonthNumber(dayFirst[2]), Number(dayFirst[1])];
 }
 
 function getMonthNumber(name = ''): number {

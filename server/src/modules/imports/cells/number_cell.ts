@@ -31,14 +31,20 @@ const DIGITS: Record<DecimalMark, RegExp> = {
   ',': /^(0|[1-9]\d*|[1-9]\d{0,2}(?:[.'’ ]\d{3})+)?(?:,(\d+))?$/,
 };
 
-const PLAIN_INTEGER = /^(0|-?[1-9]\d{0,14})$/;
+/** Most cells have this form, which needs neither the full pattern nor rounding. */
+const PLAIN_NUMBER: Record<DecimalMark, RegExp> = {
+  '.': /^(?:0|[1-9]\d{0,8})(?:\.\d{1,6})?$/,
+  ',': /^(?:0|[1-9]\d{0,8})(?:,\d{1,6})?$/,
+};
 
 /** Reads `cell` as a number, or returns `null` when that would alter or invent its value. */
 export function readNumberCell(cell: Cell, decimalMark: DecimalMark): NumberReading | null {
-  if (typeof cell === 'number' || PLAIN_INTEGER.test(cell)) {
-    const decimalCount = String(cell).split('.')[1]?.length ?? 0;
-    return buildReading(Number(cell), { prefix: '', suffix: '', decimalCount, isGrouped: false });
+  if (typeof cell === 'number') {
+    const value = limitPrecision(cell);
+    return value === null ? null : buildPlainReading(String(value));
   }
+  if (PLAIN_NUMBER[decimalMark].test(cell)) return buildPlainReading(cell.replace(',', '.'));
+
   const parts = NUMBER.exec(narrowCharacters(cell))?.groups;
   const digitMatch = parts?.digits ? DIGITS[decimalMark].exec(parts.digits) : null;
   if (!parts || !digitMatch) return null;
@@ -50,19 +56,22 @@ export function readNumberCell(cell: Cell, decimalMark: DecimalMark): NumberRead
   if (isPhoneNumber || (isGrouped && parts.exponent)) return null;
   const isNegative = parts.sign === '-' || parts.sign === '−' || parts.innerSign === '-';
   const magnitude = Number(`${integer}.${fraction}0${parts.exponent ?? ''}`);
-  return buildReading(isNegative && magnitude !== 0 ? -magnitude : magnitude, {
-    prefix: parts.prefix ?? '',
-    suffix: parts.suffix ?? '',
-    decimalCount: parts.exponent ? 0 : fraction.length,
-    isGrouped,
-  });
+  const value = limitPrecision(isNegative && magnitude !== 0 ? -magnitude : magnitude);
+  if (value === null) return null;
+  const { prefix = '', suffix = '', exponent } = parts;
+  return { value, prefix, suffix, decimalCount: exponent ? 0 : fraction.length, isGrouped };
+}
+
+function buildPlainReading(text: string): NumberReading {
+  const markIndex = text.indexOf('.');
+  const decimalCount = markIndex < 0 ? 0 : text.length - markIndex - 1;
+  return { value: Number(text), prefix: '', suffix: '', decimalCount, isGrouped: false };
 }
 
 /** Digits after the 15th are floating-point noise in a fraction, but content in an integer. */
-function buildReading(value: number, style: Omit<NumberReading, 'value'>): NumberReading | null {
-  if (Math.abs(value) >= 10 ** MAX_SIGNIFICANT_DIGITS) return null;
-  const rounded = Number.isInteger(value) ? value : roundToSignificantDigits(value);
-  return { value: rounded, ...style };
+function limitPrecision(value: number): number | null {
+  if (!(Math.abs(value) < 10 ** MAX_SIGNIFICANT_DIGITS)) return null;
+  return Number.isInteger(value) ? value : roundToSignificantDigits(value);
 }
 
 /** Maps full-width forms and no-break spaces to ASCII. NFKC would also turn `10²` into `102`. */

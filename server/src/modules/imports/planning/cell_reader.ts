@@ -8,7 +8,7 @@ import { readDateCell, readNumericDateCell } from '../cells/date_cell.ts';
 import { splitList } from '../cells/list_cell.ts';
 import { readNumberCell } from '../cells/number_cell.ts';
 import { readQuantityCell } from '../cells/quantity_cell.ts';
-import type { ColumnRule } from '../mapping/column_rule.ts';
+import type { ColumnRule, ColumnTarget } from '../mapping/column_rule.ts';
 import type { NoteLog } from '../notes.ts';
 import type { TableRow } from '../tables/table.ts';
 
@@ -25,20 +25,25 @@ export interface MappedColumn {
 /** What a spreadsheet leaves of a long code that it took for a number. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+?\d+$/i;
 
-/** Reads one cell as a kind of value. A cell that is not one adds a note and reads as `undefined`. */
+export type ReadersByTarget = Record<ColumnTarget, CellReader[]>;
+
+/** Reads a column's current cell as a kind of value. One that is not adds a note and is `undefined`. */
 export class CellReader {
   readonly column: MappedColumn;
-  readonly text: string;
-  private readonly cell: Cell;
-  private readonly rowNumber: number;
+  text = '';
+  private cell: Cell = '';
+  private rowNumber = 0;
   private readonly notes: NoteLog;
 
-  constructor(column: MappedColumn, row: TableRow, notes: NoteLog) {
+  constructor(column: MappedColumn, notes: NoteLog) {
     this.column = column;
-    this.cell = row.cells[column.index] ?? '';
+    this.notes = notes;
+  }
+
+  moveTo(row: TableRow): void {
+    this.cell = row.cells[this.column.index] ?? '';
     this.text = String(this.cell);
     this.rowNumber = row.rowNumber;
-    this.notes = notes;
   }
 
   readValue(type: FieldType): FieldValue | undefined {
@@ -58,7 +63,7 @@ export class CellReader {
 
   readList(maxPartLength: number): string[] {
     const parts = splitList(this.text, this.column.rule.separator);
-    return parts.flatMap((part) => this.limitLength(part, maxPartLength) ?? []);
+    return parts.filter((part) => this.limitLength(part, maxPartLength));
   }
 
   readBarcode(): string | undefined {

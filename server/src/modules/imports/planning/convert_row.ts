@@ -1,11 +1,11 @@
-import type { ImportNoteCode } from '../../../domain/import_notes.ts';
 import * as limits from '../../../domain/limits.ts';
-import type { FieldValue, FieldValues } from '../../../domain/model.ts';
+import type { FieldValues } from '../../../domain/model.ts';
 import { normalizeTags } from '../../../domain/tags.ts';
 import { exceedsLength, truncateText } from '../../../domain/text.ts';
+import { COLUMN_TARGETS } from '../mapping/column_rule.ts';
 import type { NoteLog } from '../notes.ts';
 import type { TableRow } from '../tables/table.ts';
-import { CellReader, type MappedColumn } from './cell_reader.ts';
+import { CellReader, type MappedColumn, type ReadersByTarget } from './cell_reader.ts';
 import { readQuantities } from './read_quantities.ts';
 
 /** What a row says about an item. A blank cell leaves its property empty or undefined. */
@@ -25,54 +25,71 @@ export interface ImportedRow {
 
 const UNTITLED = 'Untitled';
 
-/** Reads one row by the mapping, and adds to `notes` whatever it could not take as written. */
-export function convertRow(
-  row: TableRow,
+/** The converter reads rows by the mapping, and adds to `notes` what it cannot take as written. */
+export function createRowConverter(
   columns: readonly MappedColumn[],
   notes: NoteLog,
-): ImportedRow {
-  const readers = columns.map((column) => new CellReader(column, row, notes));
-  const readTarget = <Value>(
-    target: MappedColumn['rule']['target'],
-    read: (reader: CellReader) => Value | undefined,
-  ): Value[] =>
-    readers
-      .filter((reader) => reader.column.rule.target === target && reader.text !== '')
-      .map(read)
-      .filter((value) => value !== undefined);
-  const addNote = (code: ImportNoteCode): void => notes.add(code, { rowNumber: row.rowNumber });
+): (row: TableRow) => ImportedRow {
+  const allReaders = columns.map((column) => new CellReader(column, notes));
+  const readers = Object.fromEntries(
+    COLUMN_TARGETS.map((target) => [
+      target,
+      allReaders.filter(({ column }) => column.rule.target === target),
+    ]),
+  ) as ReadersByTarget;
 
-  const fullName = readTarget('name', (reader) => reader.text).join(' ');
-  const paragraphs = readTarget('description', (reader) => reader.text);
-  const isNameTooLong = exceedsLength(fullName, limits.MAX_ITEM_NAME_LENGTH);
-  const description = (isNameTooLong ? [fullName, ...paragraphs] : paragraphs).join('\n\n');
-  const tags = normalizeTags(
-    readTarget('tags', (reader) => reader.readList(limits.MAX_TAG_LENGTH)).flat(),
-  );
-  if (fullName === '') addNote('name_missing');
-  if (isNameTooLong) addNote('name_shortened');
-  if (exceedsLength(description, limits.MAX_DESCRIPTION_LENGTH)) addNote('description_too_long');
-  if (tags.length > limits.MAX_TAGS_PER_ITEM) addNote('too_many_tags');
+  return (row) => {
+    for (const reader of allReaders) reader.moveTo(row);
+    const fullName = readFilled(readers.name, (reader) => reader.text).join(' ');
+    const paragraphs = readFilled(readers.description, (reader) => reader.text);
+    const isNameTooLong = exceedsLength(fullName, limits.MAX_ITEM_NAME_LENGTH);
+    const description = (isNameTooLong ? [fullName, ...paragraphs] : paragraphs).join('\n\n');
+    const tags = normalizeTags(readLists(readers.tags, limits.MAX_TAG_LENGTH));
+    const { qtyHeld, qtyWanted } = readQuantities(readers);
 
-  return {
-    name: isNameTooLong
-      ? `${truncateText(fullName, limits.MAX_ITEM_NAME_LENGTH - 1)}…`
-      : fullName || UNTITLED,
-    isUntitled: fullName === '',
-    description,
-    path: readTarget('container', (reader) =>
-      reader.readList(limits.MAX_CONTAINER_NAME_LENGTH),
-    ).flat(),
-    ...readQuantities(readers),
-    barcode: readTarget('barcode', (reader) => reader.readBarcode())[0],
-    imageUrl: readTarget('imageUrl', (reader) => reader.readWebAddress())[0],
-    tags,
-    fieldValues: readFieldValues(readers),
+    const location = { rowNumber: row.rowNumber };
+    if (fullName === '') notes.add('name_missing', location);
+    if (isNameTooLong) notes.add('name_shortened', location);
+    if (exceedsLength(description, limits.MAX_DESCRIPTION_LENGTH))
+      notes.add('description_too_long', location);
+    if (tags.length > limits.MAX_TAGS_PER_ITEM) notes.add('too_many_tags', location);
+    return {
+      name: isNameTooLong
+        ? `${truncateText(fullName, limits.MAX_ITEM_NAME_LENGTH - 1)}…`
+        : fullName || UNTITLED,
+      isUntitled: fullName === '',
+      description,
+      path: readLists(readers.container, limits.MAX_CONTAINER_NAME_LENGTH),
+      qtyHeld,
+      qtyWanted,
+      barcode: readFilled(readers.barcode, (reader) => reader.readBarcode())[0],
+      imageUrl: readFilled(readers.imageUrl, (reader) => reader.readWebAddress())[0],
+      tags,
+      fieldValues: readFieldValues(allReaders),
+    };
   };
 }
 
+function readFilled<Value>(
+  readers: readonly CellReader[],
+  read: (reader: CellReader) => Value | undefined,
+): Value[] {
+  const values: Value[] = [];
+  for (const reader of readers) {
+    const value = reader.text === '' ? undefined : read(reader);
+    if (value !== undefined) values.push(value);
+  }
+  return values;
+}
+
+function readLists(readers: readonly CellReader[], maxPartLength: number): string[] {
+  return ([] as string[]).concat(
+    ...readFilled(readers, (reader) => reader.readList(maxPartLength)),
+  );
+}
+
 function readFieldValues(readers: readonly CellReader[]): FieldValues {
-  const values: Record<string, FieldValue> = {};
+  const values: FieldValues = {};
   for (const reader of readers) {
     const { field } = reader.column;
     const value = field && reader.text !== '' ? reader.readValue(field.type) : undefined;

@@ -16,7 +16,7 @@ import type { StagedTable } from '../tables/stage_table.ts';
 import type { TableRow } from '../tables/table.ts';
 import type { MappedColumn } from './cell_reader.ts';
 import { ContainerIndex } from './container_index.ts';
-import { convertRow, type ImportedRow } from './convert_row.ts';
+import { createRowConverter, type ImportedRow } from './convert_row.ts';
 import type { Destination } from './destination.ts';
 import { ItemMatcher } from './item_matcher.ts';
 import { resolveColumns } from './resolve_columns.ts';
@@ -124,9 +124,10 @@ class ImportPlanner {
   }
 
   private async *readRows(notes: NoteLog): AsyncGenerator<PlannedRow[]> {
+    const convertRow = createRowConverter(this.columns, notes);
     for await (const tableRows of readBatches<TableRow>(this.request.rowFilePath)) {
       yield tableRows.map((tableRow) => {
-        const row = convertRow(tableRow, this.columns, notes);
+        const row = convertRow(tableRow);
         const content = toItemContent(row, this.containers.resolvePath(row.path));
         return { rowNumber: tableRow.rowNumber, row, content };
       });

@@ -1,5 +1,4 @@
-import type { ColumnTarget } from '../mapping/column_rule.ts';
-import type { CellReader } from './cell_reader.ts';
+import type { CellReader, ReadersByTarget } from './cell_reader.ts';
 
 interface Quantities {
   qtyHeld: number | undefined;
@@ -7,10 +6,10 @@ interface Quantities {
 }
 
 /** Beside a status, the count is that of whatever the status says: three held, or three wanted. */
-export function readQuantities(readers: readonly CellReader[]): Quantities {
-  const count = readLargest(readers, 'quantityHeld');
-  const qtyWanted = readLargest(readers, 'quantityWanted');
-  const status = readers.find(({ column }) => column.rule.target === 'status');
+export function readQuantities(readers: ReadersByTarget): Quantities {
+  const count = readLargest(readers.quantityHeld);
+  const qtyWanted = readLargest(readers.quantityWanted);
+  const [status] = readers.status;
   switch (status?.column.rule.statuses.find(({ value }) => value === status.text)?.meaning) {
     case 'wanted':
       return { qtyHeld: 0, qtyWanted: qtyWanted || count || 1 };
@@ -23,9 +22,9 @@ export function readQuantities(readers: readonly CellReader[]): Quantities {
   }
 }
 
-function readLargest(readers: readonly CellReader[], target: ColumnTarget): number | undefined {
+function readLargest(readers: readonly CellReader[]): number | undefined {
   const quantities = readers
-    .filter(({ column }) => column.rule.target === target)
-    .flatMap((reader) => reader.readQuantity() ?? []);
+    .map((reader) => reader.readQuantity())
+    .filter((quantity) => quantity !== undefined);
   return quantities.length > 0 ? Math.max(...quantities) : undefined;
 }

@@ -4,7 +4,7 @@ import { appendFile } from 'node:fs/promises';
 /** A row file holds parsed rows between two steps. Each line is a JSON array of rows. */
 
 const NEWLINE = 0x0a;
-const READ_BYTES = 256 * 1024;
+const READ_BYTES = 64 * 1024;
 
 /** Rows per line of a row file, and so the work that a reader does between two yields. */
 const BATCH_SIZE = 500;
