@@ -8,7 +8,8 @@ const LINK_CONFIG = {
   screens: {
     Container: {
       path: 'c/:collectionId',
-      alias: ['c/:collectionId/containers/:containerId'],
+      // The phone also hands over links to the web view's other pages of a collection.
+      alias: ['c/:collectionId/containers/:containerId', 'c/:collectionId/*'],
     },
     Item: 'c/:collectionId/items/:itemId',
     Invite: 'invites/:inviteId',
