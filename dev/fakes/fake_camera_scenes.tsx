@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   product: { width: 104, padding: 6, borderRadius: 4, backgroundColor: '#F5F3EA' },
   bars: { height: 34, flexDirection: 'row', gap: 2 },
   bar: { backgroundColor: '#111111' },
-  label: { fontSize: 11, textAlign: 'center', color: '#111111' },
+  label: { marginTop: 2, fontSize: 11, textAlign: 'center', color: '#111111' },
 });

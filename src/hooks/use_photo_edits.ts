@@ -1,4 +1,5 @@
 import type { Change } from '@/database/change';
+import { createDataChange } from '@/database/data_change';
 import { readItem } from '@/database/queries/items';
 import { readUnsentPhotos, writeUnsentPhotoEdits } from '@/database/unsent_photos';
 import { mergePhotos } from '@/sync/photos/item_photos';
@@ -60,6 +61,9 @@ export function usePhotoEdits(): PhotoEditActions {
       },
     );
     await sync.notifyPhotosChanged();
+    database.publishChange(
+      createDataChange(collectionId, { itemIds: [itemId], itemProperties: ['photos'] }),
+    );
     await deleteOriginals(removedIds);
   }
 

@@ -3,7 +3,7 @@ import { readLabels } from '@/hooks/use_labels';
 import { parseAppLink } from '@/navigation/app_links';
 
 import { COLLECTION_ID, createDeviceWith } from '../../test/support/stored_collection';
-import { buildLabelSheet, getContainerUrl } from './label_sheet';
+import { buildLabelSheet, getContainerUrl, renderLabel } from './label_sheet';
 
 const SERVER_URL = 'https://vitrine.test';
 const LABEL = { name: 'Box', location: 'Coins', url: SERVER_URL };
@@ -36,11 +36,11 @@ it('encodes an address that opens the container', () => {
   });
 });
 
-it('starts a new sheet when one is full', async () => {
-  const markup = await buildLabelSheet(Array(9).fill(LABEL), 'large');
+it('starts a new sheet when one is full', () => {
+  const markup = buildLabelSheet(Array(9).fill(renderLabel(LABEL)), 'large');
   expect(markup.match(/<section>/g)).toHaveLength(2);
 });
 
-it('prints markup in a name as text', async () => {
-  expect(await buildLabelSheet([{ ...LABEL, name: '<b>' }], 'small')).toContain('&lt;b&gt;');
+it('prints markup in a name as text', () => {
+  expect(renderLabel({ ...LABEL, name: '<b>' }).markup).toContain('&lt;b&gt;');
 });

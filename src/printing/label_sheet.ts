@@ -4,12 +4,12 @@ import { html, type Html } from './html';
 import { encodeQrCode } from './qr_code';
 
 /** Bounds the document that the system's print view has to lay out. */
-export const MAX_LABELS_PER_PRINT = 504;
+export const MAX_LABELS_PER_PRINT = 210;
 
 /** In millimetres. Each grid is 180 by at most 238, which fits both A4 and US Letter. */
 export const LABEL_LAYOUTS = {
   small: { labelsPerSheet: 21, width: 60, height: 34, codeSize: 28, nameFontSize: 3.6 },
-  large: { labelsPerSheet: 8, width: 90, height: 59, codeSize: 42, nameFontSize: 5.6 },
+  large: { labelsPerSheet: 8, width: 90, height: 59, codeSize: 42, nameFontSize: 5 },
 };
 export type LabelSize = keyof typeof LABEL_LAYOUTS;
 
@@ -41,6 +41,7 @@ function buildStyles(size: LabelSize): string {
       border: 0.2mm dashed ${lightColors.track};
     }
     svg { flex: none; width: ${codeSize}mm; height: ${codeSize}mm; }
+    div { flex: 1; }
     h2, p {
       display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3;
       margin: 0; overflow: hidden; overflow-wrap: anywhere; line-height: 1.2;
@@ -52,7 +53,7 @@ function buildStyles(size: LabelSize): string {
     }`;
 }
 
-function renderLabel({ name, location, url }: Label): Html {
+export function renderLabel({ name, location, url }: Label): Html {
   const { viewBox, path } = encodeQrCode(url);
   return html`<article data-url="${url}">
     <svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>
@@ -63,15 +64,12 @@ function renderLabel({ name, location, url }: Label): Html {
   </article>`;
 }
 
-/** Yields before each sheet, because encoding hundreds of codes would block the interface. */
-export async function buildLabelSheet(labels: Label[], size: LabelSize): Promise<string> {
+/** `articles` come from `renderLabel`. */
+export function buildLabelSheet(articles: Html[], size: LabelSize): string {
   const { labelsPerSheet } = LABEL_LAYOUTS[size];
   const sheets: Html[] = [];
-  for (let start = 0; start < labels.length; start += labelsPerSheet) {
-    await new Promise((resolve) => setTimeout(resolve));
-    sheets.push(
-      html`<section>${labels.slice(start, start + labelsPerSheet).map(renderLabel)}</section>`,
-    );
+  for (let start = 0; start < articles.length; start += labelsPerSheet) {
+    sheets.push(html`<section>${articles.slice(start, start + labelsPerSheet)}</section>`);
   }
   return html`<!doctype html>
     <html lang="en">

@@ -2,30 +2,23 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePrint } from '@/components/items/use_print';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Notice } from '@/components/ui/notice';
+import { ProgressBar } from '@/components/ui/progress_bar';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section_label';
 import { SegmentedControl } from '@/components/ui/segmented_control';
 import { Text } from '@/components/ui/text';
 import type { LabelContainer } from '@/database/queries/label_containers';
-import { useReader } from '@/hooks/use_database_query';
 import { useFormatters } from '@/hooks/use_formatters';
-import { readLabels } from '@/hooks/use_labels';
-import { useServices } from '@/hooks/use_services';
-import {
-  buildLabelSheet,
-  LABEL_LAYOUTS,
-  MAX_LABELS_PER_PRINT,
-  type LabelSize,
-} from '@/printing/label_sheet';
+import { LABEL_LAYOUTS, MAX_LABELS_PER_PRINT, type LabelSize } from '@/printing/label_sheet';
 import { spacing } from '@/theme/tokens';
 import type { Collection } from '@domain/model';
 
 import { LabelPreview } from './label_preview';
 import { LabelRow } from './label_row';
+import { useLabelPrinting } from './use_label_printing';
 
 const SIZE_OPTIONS = [
   { value: 'small', label: `Small · ${LABEL_LAYOUTS.small.labelsPerSheet} a sheet` },
@@ -38,8 +31,6 @@ interface LabelPickerProps {
 }
 
 export function LabelPicker({ collection, containers }: LabelPickerProps): ReactElement {
-  const reader = useReader();
-  const { serverUrl } = useServices();
   const { formatCount } = useFormatters();
   const [size, setSize] = useState<LabelSize>('small');
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
@@ -47,9 +38,7 @@ export function LabelPicker({ collection, containers }: LabelPickerProps): React
   const areAllSelected = selected.length === containers.length;
   const isOverLimit = selected.length > MAX_LABELS_PER_PRINT;
   const previewContainer = selected[0] ?? containers[0];
-  const { print, isPrinting } = usePrint(async () =>
-    buildLabelSheet(await readLabels(reader, serverUrl, collection, selected), size),
-  );
+  const { progress, print, cancel } = useLabelPrinting(collection);
 
   function toggleContainer(id: string): void {
     const ids = new Set(excludedIds);
@@ -88,19 +77,23 @@ export function LabelPicker({ collection, containers }: LabelPickerProps): React
     </View>
   );
 
+  const footer =
+    progress === null ? (
+      <Button
+        icon="printer-outline"
+        label={`Print ${formatCount(selected.length, 'label')}`}
+        disabled={selected.length === 0 || isOverLimit}
+        onPress={() => print(selected, size)}
+      />
+    ) : (
+      <>
+        <ProgressBar label="Preparing labels" progress={progress} />
+        <Button variant="secondary" label="Cancel" onPress={cancel} />
+      </>
+    );
+
   return (
-    <Screen
-      header={<Header title="Labels" />}
-      footer={
-        <Button
-          icon="printer-outline"
-          label={`Print ${formatCount(selected.length, 'label')}`}
-          disabled={selected.length === 0 || isOverLimit}
-          isLoading={isPrinting}
-          onPress={print}
-        />
-      }
-    >
+    <Screen header={<Header title="Labels" />} footer={footer}>
       <FlashList
         data={containers}
         extraData={excludedIds}

@@ -1,9 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ItemPhoto } from '@/sync/photos/item_photos';
 
 import { PhotoImage } from './photo_image';
 import { UnavailablePhoto } from './photo_placeholders';
+
+const BLUR_RADIUS = 32;
 
 /** The whole photo, uncropped. Its thumbnail shows while it loads, and offline. */
 export function FullPhoto({ photo }: { photo: ItemPhoto }): ReactElement {
@@ -26,3 +29,21 @@ export function FullPhoto({ photo }: { photo: ItemPhoto }): ReactElement {
     </>
   );
 }
+
+/** The whole photo over a blurred copy that fills the rest of its parent. */
+export function BackedPhoto({ photo }: { photo: ItemPhoto }): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.backdrop}>
+        <PhotoImage photo={photo} blurRadius={BLUR_RADIUS} />
+      </View>
+      <FullPhoto photo={photo} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  // A blur fades at its edges, so they are kept outside the frame.
+  backdrop: { position: 'absolute', inset: -3 * BLUR_RADIUS },
+});

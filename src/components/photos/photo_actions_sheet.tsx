@@ -6,7 +6,7 @@ import type { ItemPhoto } from '@/sync/photos/item_photos';
 import { createStyles } from '@/theme/create_styles';
 import { radius } from '@/theme/tokens';
 
-import { FullPhoto } from './full_photo';
+import { BackedPhoto } from './full_photo';
 
 interface PhotoActionsSheetProps {
   isOpen: boolean;
@@ -51,7 +51,7 @@ export function PhotoActionsSheet(props: PhotoActionsSheetProps): ReactElement {
       onClose={onClose}
     >
       <View style={styles.preview}>
-        <FullPhoto photo={photo} />
+        <BackedPhoto photo={photo} />
       </View>
     </ActionSheet>
   );

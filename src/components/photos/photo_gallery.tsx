@@ -8,14 +8,12 @@ import { createStyles } from '@/theme/create_styles';
 import { radius, spacing } from '@/theme/tokens';
 import type { Collection, Item } from '@domain/model';
 
-import { FullPhoto } from './full_photo';
+import { BackedPhoto } from './full_photo';
 import { ItemThumbnail } from './item_thumbnail';
-import { PhotoImage } from './photo_image';
 import { UploadWarningBadge } from './photo_placeholders';
 import { UploadFailureNotice } from './upload_failure';
 
 const PHOTO_ASPECT_RATIO = 6 / 5;
-const BLUR_RADIUS = 32;
 
 interface PhotoGalleryProps {
   item: PhotoOwner & Pick<Item, 'collectionId'>;
@@ -60,8 +58,7 @@ export function PhotoGallery({ item, collection }: PhotoGalleryProps): ReactElem
               style={{ width, height: width / PHOTO_ASPECT_RATIO }}
               onPress={() => openViewer(index)}
             >
-              <PhotoImage photo={photo} blurRadius={BLUR_RADIUS} />
-              <FullPhoto photo={photo} />
+              <BackedPhoto photo={photo} />
               {photo.uploadErrorCode ? <UploadWarningBadge /> : null}
             </Touchable>
           )}

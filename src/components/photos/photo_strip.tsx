@@ -78,10 +78,10 @@ export function PhotoStrip(props: PhotoStripProps): ReactElement {
           />
         ))}
         {remainingCount > 0 && (
-          <>
+          <View style={styles.sources}>
             <PhotoSourceTile icon="camera-outline" label="Camera" onPress={openCamera} />
             <PhotoSourceTile icon="image-outline" label="Library" onPress={addFromLibrary} />
-          </>
+          </View>
         )}
         <Text variant="caption" color="textSecondary" align="right" style={styles.count}>
           {`${photos.length} of ${MAX_PHOTOS_PER_ITEM}`}
@@ -112,5 +112,6 @@ export function PhotoStrip(props: PhotoStripProps): ReactElement {
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  sources: { flexDirection: 'row', gap: spacing.sm },
   count: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -10,6 +11,9 @@ import { BARCODE_PROBLEM_SENTENCES } from './scan_text';
 /** The last character of an ISBN-10 may be an X, which a number pad lacks. */
 const ISBN_10_PAYLOAD_PATTERN = /^\d{9}$/;
 
+/** A sheet dismisses the keyboard as it opens, so the input waits for the animation to end. */
+const FOCUS_DELAY_MS = 400;
+
 interface ManualCodeProps {
   /** Receives a valid code. */
   onSubmit(code: string): void;
@@ -18,7 +22,13 @@ interface ManualCodeProps {
 function ManualCodeForm({ onSubmit }: ManualCodeProps): ReactElement {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const inputRef = useRef<TextInput>(null);
   const isbnEndingInX = `${text}X`;
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitCode(code: string): void {
     const parsed = parseBarcode(code);
@@ -29,7 +39,7 @@ function ManualCodeForm({ onSubmit }: ManualCodeProps): ReactElement {
   return (
     <>
       <TextField
-        autoFocus
+        ref={inputRef}
         label="Barcode number"
         hint="The digits under the bars, or a book’s ISBN."
         inputMode="numeric"

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '@/api/error_messages';
 import type { CollectionProps } from '@/components/containers/collection_loader';
@@ -37,7 +37,7 @@ interface ScanReviewProps extends CollectionProps {
 /** The list of a continuous scan, saved in one step. */
 export function ScanReview(props: ScanReviewProps): ReactElement {
   const { collection, fields, containerId, batch, onSave, onBack } = props;
-  const { createId } = useServices();
+  const { createId, backButton } = useServices();
   const { formatCount, formatNumber } = useFormatters();
   const inputLocale = useInputLocale();
   const [fieldTexts, setFieldTexts] = useState<Record<string, string>>({});
@@ -48,13 +48,7 @@ export function ScanReview(props: ScanReviewProps): ReactElement {
     onError: (error) => showErrorToast(describeError(error)),
   });
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useEffect(() => backButton.subscribe(onBack), [backButton, onBack]);
 
   const { entries } = batch;
   const newEntries = entries.filter((entry) => !entry.match);
@@ -110,6 +104,7 @@ export function ScanReview(props: ScanReviewProps): ReactElement {
       {requiredFields.map((field) => (
         <FieldInput
           key={field.id}
+          isRequired
           field={field}
           value={fieldTexts[field.id] ?? ''}
           error={fieldErrors[field.id]}

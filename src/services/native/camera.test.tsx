@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
+import { Camera, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import type { PhotoCameraHandle } from '../camera_service';
@@ -35,13 +35,15 @@ it('returns a captured photo as a file URI', async () => {
   expect(await ref.current?.capturePhoto()).toBe('file:///tmp/photo.jpg');
 });
 
-it.each([
-  [true, 'on'],
-  [false, undefined],
-])('with hasTorch %s sets torchMode to %s', async (hasTorch, expected) => {
-  (useCameraDevice as jest.Mock).mockReturnValue({ hasTorch });
+it('does not report a cancelled torch change as a camera failure', async () => {
+  const setTorchMode = jest.fn().mockRejectedValue(new Error('Camera is not active.'));
+  (Camera as unknown as jest.Mock).mockImplementationOnce(({ ref }) => {
+    ref.current = { controller: { setTorchMode } };
+    return null;
+  });
   await render(<PhotoView ref={createRef()} {...viewProps} />);
-  expect(jest.mocked(Camera).mock.lastCall?.[0].torchMode).toBe(expected);
+  expect(setTorchMode).toHaveBeenCalledWith('on');
+  expect(viewProps.onError).not.toHaveBeenCalled();
 });
 
 it('reports only decoded codes of the requested formats', async () => {

@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -6,6 +6,7 @@ import {
   usePhotoOutput,
   VisionCamera,
   type CameraOutput,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
@@ -33,14 +34,21 @@ const PERMISSIONS = {
 function BackCamera(props: CameraViewProps & { output: CameraOutput }): ReactElement {
   const { isActive, isTorchOn, onReady, onError, output } = props;
   const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
-  const torchMode = isTorchOn ? 'on' : 'off';
+  const cameraRef = useRef<CameraRef>(null);
+
+  // The `torchMode` prop would report to `onError` each time that Android cancels a torch change,
+  // which it does for a camera that is starting or stopping.
+  useEffect(() => {
+    cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+  }, [isTorchOn]);
+
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       device="back"
       outputs={[output]}
       isActive={isActive}
-      torchMode={hasTorch && isActive ? torchMode : undefined}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onStarted={() => onReady({ hasTorch })}
