@@ -10,6 +10,8 @@ const NOT_DELETED = { deletedAt: null, deletionId: null };
 export interface CollectionContent {
   id?: string;
   role?: Role | null;
+  /** Leaves the download incomplete. */
+  hasMore?: boolean;
   fields?: (Partial<Field> & Pick<Field, 'id' | 'type'>)[];
   containers?: (Partial<Container> & Pick<Container, 'name'>)[];
   items?: (Partial<Item> & Pick<Item, 'name'>)[];
@@ -45,6 +47,7 @@ export async function storeCollection(
   } = content;
   await storeServerRows(device, {
     collection: buildCollection(collectionId),
+    hasMore: content.hasMore,
     role,
     fields: fields.map((field, position) => ({
       collectionId,
