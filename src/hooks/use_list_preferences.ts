@@ -37,7 +37,7 @@ export function resolveSort(sort: ItemSort, fields: Field[]): ItemSort {
 interface ListPreferencesState {
   /** `undefined` while loading, so that a list never shows in the default order first. */
   preferences: ListPreferences | undefined;
-  updatePreferences: (changes: Partial<ListPreferences>) => Promise<void>;
+  updatePreferences: (changes: Partial<ListPreferences>) => void;
 }
 
 /** The sort and layout of a collection's containers on this device. */
@@ -53,13 +53,17 @@ export function useListPreferences(collectionId: string): ListPreferencesState {
       preferencesSchema.parse(JSON.parse((await settingsStorage.getItem(storageKey)) ?? '{}')),
     networkMode: 'always',
     staleTime: Infinity,
+    gcTime: Infinity,
   });
   const preferences = data ?? (isError ? preferencesSchema.parse({}) : undefined);
 
-  async function updatePreferences(changes: Partial<ListPreferences>): Promise<void> {
+  function updatePreferences(changes: Partial<ListPreferences>): void {
     const updated = { ...preferences, ...changes };
     queryClient.setQueryData(queryKey, updated);
-    await settingsStorage.setItem(storageKey, JSON.stringify(updated));
+    // On a full disk the choice still applies until the app restarts.
+    settingsStorage
+      .setItem(storageKey, JSON.stringify(updated))
+      .catch((error) => console.warn(`${storageKey} could not be stored.`, error));
   }
 
   return { preferences, updatePreferences };

@@ -84,6 +84,7 @@ export const PRINT_STYLES = html`<style>
   .title {
     font-weight: 600;
     min-width: 110pt;
+    width: 32%;
   }
   .number {
     font-variant-numeric: tabular-nums;

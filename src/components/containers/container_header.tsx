@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { WatchButton } from '@/components/notifications/watch_button';
 import { useSharingMenu } from '@/components/sharing/use_sharing_menu';
-import type { SheetAction } from '@/components/ui/action_sheet';
+import { ActionSheet, type SheetAction } from '@/components/ui/action_sheet';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
 import type { ContainerDetails } from '@/database/queries/containers';
@@ -34,8 +34,10 @@ export function ContainerHeader({
   const navigation = useNavigation();
   const collectionGroups = useCollectionMenuGroups(collection);
   const { sharingActions, exitActions, reportSheet } = useSharingMenu(collection);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const closeMenu = (): void => setIsMenuOpen(false);
+  const [openMenu, setOpenMenu] = useState<'container' | 'collection' | null>(null);
+  const closeMenu = (): void => setOpenMenu(null);
+  const isRoot = container.parentId === null;
+  const collectionActions = joinGroups([sharingActions, ...collectionGroups, exitActions]);
 
   const canSelect = container.directItemCount > 0 && hasPermission(collection.role, 'editContent');
   const selectAction: SheetAction = {
@@ -43,12 +45,20 @@ export function ContainerHeader({
     icon: 'checkbox-multiple-marked-circle-outline',
     onPress: onSelectItems,
   };
+  // Below a container's name, "Publish" or "Members" would seem to concern that container.
+  const collectionMenuAction: SheetAction = {
+    label: 'Collection menu',
+    description: collection.name,
+    icon: 'dots-horizontal-circle-outline',
+    hasDivider: true,
+    onPress: () => setOpenMenu('collection'),
+  };
 
   return (
     <>
       <Header
         // The root container's heading is already the collection's name.
-        title={container.parentId === null ? undefined : collection.name}
+        title={isRoot ? undefined : collection.name}
         actions={
           <>
             <IconButton
@@ -57,18 +67,22 @@ export function ContainerHeader({
               onPress={() => navigation.navigate('Search', { collectionId: collection.id })}
             />
             <WatchButton collection={collection} />
-            <IconButton icon="dots-horizontal" label="More" onPress={() => setIsMenuOpen(true)} />
+            <IconButton
+              icon="dots-horizontal"
+              label="More"
+              onPress={() => setOpenMenu('container')}
+            />
           </>
         }
       />
       <ContainerMenu
-        isOpen={isMenuOpen}
+        isOpen={openMenu === 'container'}
         onClose={closeMenu}
         collection={collection}
         container={container}
         onDeleted={() => navigation.goBack()}
         actionsBefore={canSelect ? [selectAction] : []}
-        actionsAfter={joinGroups([sharingActions, ...collectionGroups, exitActions])}
+        actionsAfter={isRoot ? collectionActions : [collectionMenuAction]}
       >
         <ContainerTools
           collectionId={collection.id}
@@ -76,6 +90,12 @@ export function ContainerHeader({
           onSelect={closeMenu}
         />
       </ContainerMenu>
+      <ActionSheet
+        isOpen={openMenu === 'collection'}
+        onClose={closeMenu}
+        title={collection.name}
+        actions={collectionActions}
+      />
       {reportSheet}
     </>
   );

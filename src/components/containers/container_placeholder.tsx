@@ -36,6 +36,7 @@ export function ContainerPlaceholder({
           illustration="box"
           message="Add an item, or a container to group items in."
           action={{
+            variant: 'secondary',
             label: 'Add item',
             icon: 'plus',
             onPress: () => navigate('ItemEditor', params),

@@ -64,7 +64,7 @@ export function DateInput({
           locale="en"
           label={label}
           saveLabel="Done"
-          inputEnabled={false}
+          allowEditing={false}
           startYear={FIRST_YEAR}
           endYear={LAST_YEAR}
           startWeekOnMonday={locale.dateLayout.order !== 'MDY'}

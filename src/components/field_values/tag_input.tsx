@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { FieldFrame, useInputBoxStyle } from '@/components/ui/field_frame';
 import { TextInput } from '@/components/ui/text_input';
 import { useTags } from '@/hooks/use_tags';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 import { removeTags } from '@domain/tags';
 
 import { SuggestionChips } from './suggestion_chips';
@@ -68,6 +68,6 @@ export function TagInput({
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  box: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0 },
   input: { flexGrow: 1, flexBasis: 80, minWidth: 80, minHeight: MIN_TOUCH_SIZE },
 });

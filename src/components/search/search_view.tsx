@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { CollectionProps } from '@/components/containers/collection_loader';
 import { listFilterConditions } from '@/components/filters/filter_text';
@@ -87,7 +87,7 @@ export function SearchView({ collection, fields, preset }: SearchViewProps): Rea
       );
     }
     return (
-      <View style={styles.state}>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <EmptyListState
           collectionId={collectionId}
           illustration="search"
@@ -101,7 +101,7 @@ export function SearchView({ collection, fields, preset }: SearchViewProps): Rea
               : undefined
           }
         />
-      </View>
+      </ScrollView>
     );
   }
 
@@ -151,18 +151,15 @@ export function SearchView({ collection, fields, preset }: SearchViewProps): Rea
         {isEnabled ? (
           <QueryState query={query}>{renderResults}</QueryState>
         ) : (
-          <View style={styles.state}>
+          <ScrollView keyboardShouldPersistTaps="handled">
             <EmptyState
               illustration="search"
               title="Find an item"
-              message="Search names, descriptions, tags and searchable fields."
+              message="By its name, description, tags or fields."
             />
-          </View>
+          </ScrollView>
         )}
       </ItemListProvider>
     </Screen>
   );
 }
-
-// A state sits at the top, where the keyboard does not cover it.
-const styles = StyleSheet.create({ state: { flexGrow: 0 } });
