@@ -13,6 +13,9 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/jest_setup.ts'],
     moduleNameMapper: {
       ...aliases,
+      // Metro bundles these from source, where the worklets plugin can find their worklets.
+      '^react-native-draggable-flatlist$':
+        '<rootDir>/node_modules/react-native-draggable-flatlist/src',
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     },
     transformIgnorePatterns: [

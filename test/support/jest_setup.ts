@@ -1,6 +1,7 @@
 /** Replaces the native modules that Jest cannot load with the mocks that their libraries ship. */
 import 'react-native-gesture-handler/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -15,3 +16,11 @@ jest.mock(
 );
 
 setUpTests();
+
+// The query cache's five-minute collection timers would otherwise keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
