@@ -124,7 +124,7 @@ describe('the trash', () => {
     '/c/:id/containers/:containerId',
     '/photos/:photoId',
     '/photos/:photoId/thumbnail',
-    '/images/:photoId/full',
+    '/site/photos/:photoId/full',
   ])('is not found at %s', async (pattern) => {
     const { id, trash } = await setUpPublicCollection();
     const ids: Record<string, string> = { id, ...trash };

@@ -192,3 +192,12 @@ it('refuses a READ member’s import into the collection', async () => {
 
   expect((await reader.request('POST', url, { collectionId: id })).statusCode).toBe(403);
 });
+
+it('keeps an upload that another user discards', async () => {
+  const [uploader, stranger] = await Promise.all([createUser(server), createUser(server)]);
+  const url = `/imports/${await uploadCsv(uploader)}`;
+
+  await stranger.request('DELETE', url);
+
+  expect((await uploader.request('GET', url)).statusCode).toBe(200);
+});

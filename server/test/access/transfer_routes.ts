@@ -12,11 +12,14 @@ export const TRANSFER_ROUTES: RouteCases = {
   'POST /imports/:id/preview': defineUploadCase('/preview', {}),
   'POST /imports/:id/commit': defineUploadCase('/commit', {}),
   'POST /imports/:id/cancel': defineUploadCase('/cancel'),
-  'DELETE /imports/:id': defineUploadCase(''),
+  'DELETE /imports/:id': [
+    'signedIn',
+    async ({ owner }, caller) => [`/imports/${await uploadCsv(caller ?? owner)}`],
+  ],
   'POST /restores': ['signedIn', () => ['/restores', createCsvForm()]],
 
   'GET /collections/:id/export': ['ADMIN', ({ id }) => [`/collections/${id}/export?format=csv`]],
-  'POST /collections/:id/export': ['ADMIN', undefined, 409],
+  'POST /collections/:id/export': ['ADMIN'],
   'DELETE /collections/:id/export': ['ADMIN'],
   'GET /collections/:id/backup': ['ADMIN'],
   'PUT /collections/:id/backup': [

@@ -34,8 +34,8 @@ export const WEB_ROUTES: RouteCases = {
   'GET /c/:id/restock': ['viewer'],
   'GET /c/:id/report': ['viewer'],
   'POST /c/:id/report': ['viewer', ({ id }) => [`/c/${id}/report`, { reason: 'spam' }]],
-  'GET /images/:photoId/:variant': [
+  'GET /site/photos/:photoId/:variant': [
     'viewer',
-    async ({ owner, itemId }) => [`/images/${await addPhoto(owner, itemId)}/full`],
+    async ({ owner, itemId }) => [`/site/photos/${await addPhoto(owner, itemId)}/full`],
   ],
 };
