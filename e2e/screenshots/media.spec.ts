@@ -29,6 +29,7 @@ test('scan', async ({ account, openDevice }) => {
   await device.getButton('Dismiss').click({ position: { x: 10, y: 10 } });
 
   await device.tap('Type a barcode');
+  await expect(device.page.getByLabel('Barcode number')).toBeFocused();
   await device.page.getByLabel('Barcode number').fill('050000463917');
   await device.tap('Continue');
   await captureScreen(device, 'scan_manual_entry_error');
@@ -90,4 +91,7 @@ test('photos and labels', async ({ account, openDevice }) => {
   await captureScreen(device, 'photo_upload_failed');
   await device.tap('View photo 1 of 3');
   await captureScreen(device, 'photo_viewer');
+  await device.launch();
+  await device.tap(/^Sync status/);
+  await captureScreen(device, 'sync_unsent_photos');
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemPhoto } from '@/sync/photos/item_photos';
+import { darkColors } from '@/theme/colors';
 
 import { PhotoImage } from './photo_image';
 import { UnavailablePhoto } from './photo_placeholders';
@@ -35,7 +36,7 @@ export function BackedPhoto({ photo }: { photo: ItemPhoto }): ReactElement {
   return (
     <View style={styles.frame}>
       <View style={styles.backdrop}>
-        <PhotoImage photo={photo} blurRadius={BLUR_RADIUS} />
+        <PhotoImage photo={photo} contentFit="fill" blurRadius={BLUR_RADIUS} />
       </View>
       <FullPhoto photo={photo} />
     </View>
@@ -43,7 +44,7 @@ export function BackedPhoto({ photo }: { photo: ItemPhoto }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
-  // A blur fades at its edges, so they are kept outside the frame.
-  backdrop: { position: 'absolute', inset: -3 * BLUR_RADIUS },
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: darkColors.background },
+  // Dimmed, so that it never competes with the photo. A blur fades at its edges, which are cut off.
+  backdrop: { position: 'absolute', inset: -BLUR_RADIUS, opacity: 0.55 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { describeError } from '@/api/error_messages';
+import { Button } from '@/components/ui/button';
 import { CardList } from '@/components/ui/card';
 import { confirm } from '@/components/ui/dialogs';
 import { IconButton } from '@/components/ui/icon_button';
@@ -41,15 +42,12 @@ function UnsentPhotoRow({ photo }: { photo: UnsentPhoto }): ReactElement {
   const styles = useStyles();
   const item = useItem(photo.collectionId, photo.itemId).data;
   const problemCode = item === null ? 'not_found' : photo.errorCode;
-  const actions = (
-    <View style={styles.actions}>
-      {item && <IconButton icon="refresh" label="Retry" onPress={() => retryUploads([photo.id])} />}
-      <IconButton
-        icon="trash-can-outline"
-        label="Discard photo"
-        onPress={() => discardPhoto(photo.id)}
-      />
-    </View>
+  const discardButton = (
+    <IconButton
+      icon="trash-can-outline"
+      label="Discard photo"
+      onPress={() => discardPhoto(photo.id)}
+    />
   );
   return (
     <ListRow
@@ -61,7 +59,7 @@ function UnsentPhotoRow({ photo }: { photo: UnsentPhoto }): ReactElement {
           {problemCode ? <UploadWarningBadge /> : null}
         </View>
       }
-      trailing={problemCode ? actions : undefined}
+      trailing={problemCode ? discardButton : undefined}
     />
   );
 }
@@ -73,13 +71,22 @@ export function UnsentPhotoList(): ReactElement | null {
   const photos = usePhotoStore((state) => state.unsentPhotos);
   if (photos.length === 0) return null;
 
-  const listedPhotos = [
-    ...photos.filter((photo) => photo.errorCode),
-    ...photos.filter((photo) => !photo.errorCode),
-  ].slice(0, MAX_LISTED_PHOTOS);
+  const failedPhotos = photos.filter((photo) => photo.errorCode);
+  const waitingPhotos = photos.filter((photo) => !photo.errorCode);
+  const listedPhotos = [...failedPhotos, ...waitingPhotos].slice(0, MAX_LISTED_PHOTOS);
+  const retryButton = failedPhotos.length > 0 && (
+    <Button
+      variant="text"
+      size="compact"
+      label="Retry"
+      onPress={() => retryUploads(failedPhotos.map(({ id }) => id))}
+    />
+  );
   return (
     <View style={styles.section}>
-      <SectionLabel>{`${formatCount(photos.length, 'photo')} to upload`}</SectionLabel>
+      <SectionLabel
+        trailing={retryButton}
+      >{`${formatCount(photos.length, 'photo')} to upload`}</SectionLabel>
       <CardList>
         {listedPhotos.map((photo) => (
           <UnsentPhotoRow key={photo.id} photo={photo} />
@@ -96,7 +103,6 @@ export function UnsentPhotoList(): ReactElement | null {
 
 const useStyles = createStyles(({ colors }) => ({
   section: { gap: spacing.sm },
-  actions: { flexDirection: 'row', marginRight: -spacing.sm },
   thumbnail: {
     width: 48,
     height: 48,

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { createStyles } from '@/theme/create_styles';
 import { radius, spacing } from '@/theme/tokens';
 
-const FRAME_HEIGHT = 184;
+const FRAME_HEIGHT = 164;
 
 /** The aiming frame. It is centred on the camera's image, and lets every touch through to it. */
 export function ScanFrame({ hint }: { hint: string }): ReactElement {
