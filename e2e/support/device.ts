@@ -30,6 +30,8 @@ export class Device {
     await context.route(`${new URL(this.page.url()).origin}/**`, async (route) => {
       await route.fulfill({ response: await route.fetch() });
     });
+    // Chromium treats a page that a route fulfilled as public, and keeps it from the local server.
+    await context.grantPermissions(['local-network-access']);
     await context.setOffline(true);
   }
 
