@@ -32,6 +32,9 @@ function readCoverItems(reader: Queryable): Promise<Item[]> {
       WHERE collection_id = collections.id AND deleted_at IS NULL AND photos <> '[]'
       ORDER BY updated_at DESC LIMIT ${COVER_ITEM_COUNT}
     )
+    UNION ALL
+    SELECT row_id FROM unsent_photos CROSS JOIN items cover ON cover.id = unsent_photos.item_id
+    WHERE cover.deleted_at IS NULL
   )`;
   return reader
     .select(itemColumns)
@@ -53,6 +56,8 @@ export async function readCollectionSummaries(reader: Queryable): Promise<Collec
   const coverItems = await readCoverItems(reader);
   return sortNaturally(rows, (row) => row.name).map((row) => ({
     ...row,
-    coverItems: coverItems.filter((item) => item.collectionId === row.id),
+    coverItems: coverItems
+      .filter((item) => item.collectionId === row.id)
+      .slice(0, COVER_ITEM_COUNT),
   }));
 }
