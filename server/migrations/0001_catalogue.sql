@@ -42,6 +42,7 @@ CREATE TABLE "collections" (
 	"color" text DEFAULT 'sage' NOT NULL,
 	"icon" text DEFAULT 'archive' NOT NULL,
 	"item_count" integer DEFAULT 0 NOT NULL,
+	"max_item_length" integer DEFAULT 2000 NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
@@ -128,9 +129,9 @@ CREATE TABLE "items" (
 	"other_session_revision" bigint DEFAULT 0 NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"deletion_id" uuid,
-	"field_values" jsonb NOT NULL,
-	"tags" jsonb NOT NULL,
-	"photos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"field_values" json NOT NULL,
+	"tags" json NOT NULL,
+	"photos" json DEFAULT '[]'::json NOT NULL,
 	"name_sort_key" text COLLATE "C" NOT NULL,
 	"search_text" text NOT NULL,
 	"public_search_text" text
@@ -305,9 +306,7 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_collection_id_collections_
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watches" ADD CONSTRAINT "watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "field_values" ADD CONSTRAINT "field_values_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "field_values" ADD CONSTRAINT "field_values_field_id_field_defs_id_fk" FOREIGN KEY ("field_id") REFERENCES "public"."field_defs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "item_tags" ADD CONSTRAINT "item_tags_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "item_tags" ADD CONSTRAINT "item_tags_tag_id_tags_id_fk" FOREIGN KEY ("tag_id") REFERENCES "public"."tags"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_collection_id_collections_id_fk" FOREIGN KEY ("collection_id") REFERENCES "public"."collections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_container_id_containers_id_fk" FOREIGN KEY ("container_id") REFERENCES "public"."containers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

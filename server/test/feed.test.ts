@@ -119,3 +119,16 @@ test('the cursor of another collection gets 410', async () => {
     'cursor_expired',
   );
 });
+
+test('large items make the pages shorter', async () => {
+  const { owner, id } = await createOwnedCollection(server);
+  const fields = await Promise.all(
+    Array.from({ length: 100 }, () => createField(owner, id, { searchable: false })),
+  );
+  const fieldValues = Object.fromEntries(fields.map((field) => [field.id, 'x'.repeat(10_000)]));
+  for (let index = 0; index < 21; index += 1) await createItem(owner, id, { fieldValues });
+
+  const pages = await readAllPages(owner, id, 5000);
+
+  expect(pages.map((page) => page.items.length)).toEqual([20, 1]);
+});

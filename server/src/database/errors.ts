@@ -12,6 +12,7 @@ export function getErrorCode(error: unknown): string {
 }
 
 export const UNIQUE_VIOLATION = '23505';
+export const UNDEFINED_TABLE = '42P01';
 
 /** lock_not_available and deadlock_detected. */
 export function isLockError(error: unknown): boolean {

@@ -41,6 +41,8 @@ export const collections = pgTable(
     icon: text({ enum: COLLECTION_ICONS }).notNull().default('archive'),
     /** Items outside the trash. */
     itemCount: integer().notNull().default(0),
+    /** An upper bound on the characters of one item's content, by which the feed sizes its pages. */
+    maxItemLength: integer().notNull().default(2000),
     revision: defineRevision().default(0),
     /** Incremented when devices must download the collection again. */
     generation: integer().notNull().default(0),

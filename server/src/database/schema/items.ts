@@ -3,7 +3,7 @@ import {
   date,
   index,
   integer,
-  jsonb,
+  json,
   numeric,
   pgTable,
   primaryKey,
@@ -41,9 +41,9 @@ export const items = pgTable(
     ...defineRevisionStamp(),
     deletedAt: defineTimestamp(),
     deletionId: uuid(),
-    fieldValues: jsonb().$type<FieldValues>().notNull(),
-    tags: jsonb().$type<string[]>().notNull(),
-    photos: jsonb().$type<Photo[]>().notNull().default([]),
+    fieldValues: json().$type<FieldValues>().notNull(),
+    tags: json().$type<string[]>().notNull(),
+    photos: json().$type<Photo[]>().notNull().default([]),
     nameSortKey: defineSortKey().notNull(),
     searchText: text().notNull(),
     /** `searchText` without members-only values; null when the two are equal. */
@@ -60,16 +60,14 @@ export const items = pgTable(
   ],
 );
 
-function defineItemId() {
-  return uuid()
-    .notNull()
-    .references(() => items.id, { onDelete: 'cascade' });
-}
-
+/**
+ * Neither this table nor `item_tags` has a foreign key to `items`, whose checks would take a quarter
+ * of an import's time. Their rows go with their field or tag, or through `deleteItems`.
+ */
 export const fieldValues = pgTable(
   'field_values',
   {
-    itemId: defineItemId(),
+    itemId: uuid().notNull(),
     fieldId: uuid()
       .notNull()
       .references(() => fieldDefs.id, { onDelete: 'cascade' }),
@@ -107,7 +105,7 @@ export const tags = pgTable(
 export const itemTags = pgTable(
   'item_tags',
   {
-    itemId: defineItemId(),
+    itemId: uuid().notNull(),
     tagId: uuid()
       .notNull()
       .references(() => tags.id, { onDelete: 'cascade' }),
@@ -119,7 +117,9 @@ export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey(),
-    itemId: defineItemId(),
+    itemId: uuid()
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
     collectionId: defineCollectionId(),
     storageKey: text(),
     sourceUrl: text(),

@@ -37,11 +37,11 @@ async function setMembersOnlyFields(write: Write, fieldIds: string[]): Promise<v
     .update(fieldDefs)
     .set({ isMembersOnly: not(fieldDefs.isMembersOnly), revision: write.revision })
     .where(isAnyId(fieldDefs.id, toggledIds));
-  await refreshSearchText(
-    write,
-    await selectFields(write.transaction, write.collection.id),
-    toggledIds,
-  );
+  const fields = await selectFields(write.transaction, write.collection.id);
+  const searchableIds = fields
+    .filter(({ id, searchable }) => searchable && toggledIds.includes(id))
+    .map(({ id }) => id);
+  await refreshSearchText(write, fields, searchableIds);
   await incrementGeneration(write);
 }
 

@@ -6,7 +6,7 @@ import { requireFound } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
 import { requireVisibleContainer } from '../containers/lookup.ts';
 import { listFields } from '../fields/reading.ts';
-import { getItemJson } from './item_json.ts';
+import { getItemJson, parseItem } from './item_json.ts';
 import { isLiveItem, queryItems } from './reading.ts';
 
 export interface ItemListing<Sort = ItemSort> {
@@ -51,14 +51,14 @@ async function queryItemsByField(
   );
   const valueColumns = [fieldValues.numberValue, fieldValues.dateValue, fieldValues.textSortKey];
   const rows = await executor
-    .select({ item: getItemJson(access) })
+    .select({ json: getItemJson(access) })
     .from(fieldValues)
     .innerJoin(items, isValueOfItem)
     .where(isLiveItem(access.collection.id))
     .orderBy(...valueColumns.map(sort.direction === 'ascending' ? asc : desc), ...NAME_ORDER)
     .limit(limit)
     .offset(offset);
-  const itemsWithValue = rows.map((row) => row.item);
+  const itemsWithValue = rows.map(parseItem);
   if (rows.length === limit) return itemsWithValue;
 
   const isInContainer = eq(items.containerId, containerId);

@@ -4,7 +4,7 @@ import { items } from '../../database/schema/index.ts';
 import type { Item } from '../../domain/model.ts';
 import { requireFound } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
-import { getItemJson, memberItemJson } from './item_json.ts';
+import { getItemJson, memberItemJson, parseItem } from './item_json.ts';
 
 export interface ItemQuery {
   where: SQL | undefined;
@@ -16,16 +16,16 @@ export interface ItemQuery {
 /** Items as members see them, trashed ones included, in user-defined order. It checks no access. */
 export async function selectItems(executor: Executor, where: SQL | undefined): Promise<Item[]> {
   const rows = await executor
-    .select({ item: memberItemJson })
+    .select({ json: memberItemJson })
     .from(items)
     .where(where)
     .orderBy(items.position, items.id);
-  return rows.map((row) => row.item);
+  return rows.map(parseItem);
 }
 
 const selectItemById = defineStatement((executor) =>
   executor
-    .select({ item: memberItemJson })
+    .select({ json: memberItemJson })
     .from(items)
     .where(eq(items.id, sql.placeholder('id')))
     .prepare('select_item'),
@@ -34,7 +34,7 @@ const selectItemById = defineStatement((executor) =>
 /** Like `selectItems`, for one item. */
 export async function selectItem(executor: Executor, id: string): Promise<Item> {
   const [row] = await selectItemById(executor).execute({ id });
-  return requireFound(row, `Item ${id}`).item;
+  return parseItem(requireFound(row, `Item ${id}`));
 }
 
 /** The collection's items outside the trash. */
@@ -49,13 +49,13 @@ export async function queryItems(
   query: ItemQuery,
 ): Promise<Item[]> {
   const rows = await executor
-    .select({ item: getItemJson(access) })
+    .select({ json: getItemJson(access) })
     .from(items)
     .where(and(isLiveItem(access.collection.id), query.where))
     .orderBy(...query.orderBy)
     .limit(query.limit)
     .offset(query.offset ?? 0);
-  return rows.map((row) => row.item);
+  return rows.map(parseItem);
 }
 
 export async function getItem(executor: Executor, access: Access, id: string): Promise<Item> {

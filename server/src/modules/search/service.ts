@@ -1,4 +1,4 @@
-import { and, like, type SQL, sql } from 'drizzle-orm';
+import { and, asc, like, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
 import { items, itemTags, tags } from '../../database/schema/index.ts';
 import { MAX_SEARCH_RESULTS } from '../../domain/limits.ts';
@@ -41,6 +41,16 @@ function hasTag(access: Access, name: string): SQL {
     where ${itemTags.tagId} = (select ${tags.id} from ${tags} where ${isTag(access.collection.id, name)}))`;
 }
 
+/**
+ * A word of three characters can use the trigram index. Sorting by an expression then keeps the
+ * planner off the name index, whose scan is ten times slower when the matches sort late.
+ */
+function getOrder(words: string[]): SQL[] {
+  return words.some((word) => word.length >= 3)
+    ? [sql`${items.nameSortKey} || ''`, asc(items.id)]
+    : NAME_ORDER;
+}
+
 /** The matching items in name order. The statement is unnamed, so that each term gets its own plan. */
 export async function searchItems(
   executor: Executor,
@@ -48,15 +58,16 @@ export async function searchItems(
   search: Search,
 ): Promise<SearchResult> {
   const { containerId = access.collection.id, limit = MAX_SEARCH_RESULTS } = search;
+  const words = getQueryWords(search.query);
   const rows = await queryItems(executor, access, {
     where: and(
-      ...getQueryWords(search.query).map((word) => matchesWord(access, word)),
+      ...words.map((word) => matchesWord(access, word)),
       ...normalizeTags(search.tags).map((name) => hasTag(access, name)),
       containerId === access.collection.id
         ? undefined
         : sql`${items.containerId} in ${selectSubtreeIds(containerId)}`,
     ),
-    orderBy: NAME_ORDER,
+    orderBy: getOrder(words),
     limit: limit + 1,
   });
   if (rows.length === 0) await requireVisibleContainer(executor, access, containerId);

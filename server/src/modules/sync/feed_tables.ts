@@ -9,6 +9,9 @@ import { fieldColumns } from '../fields/reading.ts';
 import { getItemJson } from '../items/item_json.ts';
 import type { Cursor, FeedPosition } from './cursor.ts';
 
+/** Characters of item content per page. */
+const MAX_PAGE_LENGTH = 20_000_000;
+
 export interface FeedQuery {
   snapshot: Executor;
   access: Access;
@@ -102,20 +105,21 @@ export async function readChangedContainers(query: FeedQuery): Promise<TablePage
   };
 }
 
+/** Fewer than `limit` when the collection has large items, so that a page's size stays bounded. */
+function getItemLimit({ access, limit }: FeedQuery): number {
+  return Math.min(limit, Math.ceil(MAX_PAGE_LENGTH / (access.collection.maxItemLength + 1)));
+}
+
 /** `rows` is the text of a JSON array, which is sent without being parsed. */
 export async function readChangedItems(query: FeedQuery): Promise<TablePage<string>> {
-  const { snapshot, access, cursor, limit } = query;
+  const { snapshot, access, cursor } = query;
+  const limit = getItemLimit(query);
   const isVisible = access.audience === 'member' ? sql`true` : isNull(items.deletedAt);
-  const rows = await snapshot
-    .select({
-      id: items.id,
-      revision: items.revision,
-      json: sql<string | null>`case when ${isVisible} then ${getItemJson(access)}::text end`,
-    })
-    .from(items)
-    .where(and(isAfter(items, access, cursor.items), isRelevant(items, query)))
-    .orderBy(items.revision, items.id)
-    .limit(limit);
+  const { rows } = await snapshot.execute<FeedPosition & { json: string | null }>(sql`
+    select id, revision::float8, case when ${isVisible} then ${getItemJson(access)} end as json
+    from ${items}
+    where ${and(isAfter(items, access, cursor.items), isRelevant(items, query))}
+    order by items.revision, id limit ${limit}`);
   return {
     rows: `[${rows.flatMap((row) => row.json ?? []).join(',')}]`,
     deletions: rows.filter((row) => row.json === null).map(({ id }) => ({ table: 'items', id })),

@@ -2,6 +2,7 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { activities, collections, containers, items } from '../../database/schema/index.ts';
 import { isAnyId } from '../../database/sql.ts';
+import { deleteItems } from '../items/storage/trash_items.ts';
 import { addTombstones } from '../sync/stamps.ts';
 import { type Write, writeCollection } from '../sync/write.ts';
 
@@ -21,7 +22,7 @@ async function purgeCollection(
     .where(and(eq(items.collectionId, collection.id), lt(items.deletedAt, cutoff)));
   const itemIds = expiredItems.map(({ id }) => id);
   await beforeDelete?.(write, itemIds);
-  await transaction.delete(items).where(isAnyId(items.id, itemIds));
+  await deleteItems(write, itemIds);
   const purgedContainers = await transaction
     .delete(containers)
     .where(and(eq(containers.collectionId, collection.id), lt(containers.deletedAt, cutoff)))

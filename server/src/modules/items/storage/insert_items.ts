@@ -6,6 +6,7 @@ import { getNextPosition } from '../../../domain/positions.ts';
 import type { Write } from '../../sync/write.ts';
 import { getDerivedColumns } from './derived_columns.ts';
 import { adjustItemCount } from './item_count.ts';
+import { recordItemLengths } from './item_length.ts';
 import { type PhotoSource, toPhoto } from './photos.ts';
 import { createPositionAllocator } from './positions.ts';
 import { insertTagRows } from './tag_rows.ts';
@@ -50,7 +51,7 @@ async function insertItemRows(write: Write, fields: Field[], batch: NewItem[]): 
     from json_to_recordset(${JSON.stringify(rows)}) as item(
       id uuid, "containerId" uuid, name text, description text, "qtyHeld" int, "qtyWanted" int,
       barcode text, position int, "createdAt" timestamptz, "updatedAt" timestamptz,
-      "fieldValues" jsonb, tags jsonb, photos jsonb,
+      "fieldValues" json, tags json, photos json,
       "nameSortKey" text, "searchText" text, "publicSearchText" text)`);
 }
 
@@ -81,5 +82,6 @@ export async function insertItems(
     await insertValueRows(write, fields, batch);
     await insertTagRows(write, batch);
     await insertPhotoRows(write, batch);
+    await recordItemLengths(write, batch);
   }
 }

@@ -39,7 +39,7 @@ export async function reindexItems(write: Write, fields: Field[], batch: Item[])
     })
     .from(
       sql`json_to_recordset(${JSON.stringify(rows)}) as item(
-      id uuid, "fieldValues" jsonb, "searchText" text, "publicSearchText" text)`,
+      id uuid, "fieldValues" json, "searchText" text, "publicSearchText" text)`,
     )
     .where(sql`${items.id} = item.id`);
 }

@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
-import { containers, fieldValues, items } from '../../../database/schema/index.ts';
+import { containers, fieldValues, items, itemTags } from '../../../database/schema/index.ts';
 import { isAnyId } from '../../../database/sql.ts';
 import { getStamp } from '../../sync/stamps.ts';
 import type { Write } from '../../sync/write.ts';
@@ -56,4 +56,11 @@ export async function restoreItems(write: Write, deletionId: string): Promise<Na
     .returning({ id: items.id, name: items.name });
   await adjustItemCount(write, rows.length);
   return rows;
+}
+
+/** Deletes trashed items for good. */
+export async function deleteItems(write: Write, ids: string[]): Promise<void> {
+  await write.transaction.delete(fieldValues).where(isAnyId(fieldValues.itemId, ids));
+  await write.transaction.delete(itemTags).where(isAnyId(itemTags.itemId, ids));
+  await write.transaction.delete(items).where(isAnyId(items.id, ids));
 }

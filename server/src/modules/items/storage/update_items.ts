@@ -6,6 +6,7 @@ import type { Field, Item, ItemContent } from '../../../domain/model.ts';
 import { getStamp } from '../../sync/stamps.ts';
 import type { Write } from '../../sync/write.ts';
 import { getDerivedColumns } from './derived_columns.ts';
+import { recordItemLengths } from './item_length.ts';
 import { createPositionAllocator } from './positions.ts';
 import { replaceTagRows } from './tag_rows.ts';
 import { replaceValueRows } from './value_rows.ts';
@@ -43,7 +44,7 @@ const updateItemRows = defineStatement((executor) =>
     .from(
       sql`json_to_recordset(${sql.placeholder('rows')}) as item(
         id uuid, "containerId" uuid, name text, description text, "qtyHeld" int, "qtyWanted" int,
-        barcode text, position int, "fieldValues" jsonb, tags jsonb, version int,
+        barcode text, position int, "fieldValues" json, tags json, version int,
         "updatedAt" timestamptz, "updatedBy" uuid,
         "nameSortKey" text, "searchText" text, "publicSearchText" text)`,
     )
@@ -98,6 +99,7 @@ async function updateBatch(write: Write, fields: Field[], batch: ItemUpdate[]): 
     sessionId: write.sessionId,
   });
   await updateMirrorRows(write, fields, batch);
+  await recordItemLengths(write, updatedItems);
   return updatedItems;
 }
 
