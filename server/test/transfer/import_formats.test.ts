@@ -1,4 +1,3 @@
-import { writeXlsx } from 'hucre/xlsx';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 import { MAX_IMPORT_BYTES } from '../../src/domain/limits.ts';
@@ -14,6 +13,7 @@ import {
   uploadTable,
   type FileContent,
 } from './transfer_steps.ts';
+import { createWorkbook } from './workbooks.ts';
 
 const server = await startTestServer();
 const user = await createUser(server);
@@ -29,7 +29,11 @@ const EXPECTED_ITEMS = [
 const WORKBOOK_ROWS = [
   HEADER.split(','),
   ['Étagère blanche', 12.5, new Date('2018-12-31')],
-  ['Café, noir', 3, new Date('2018-02-01')],
+  [
+    { richText: [{ text: 'Café, ' }, { text: 'noir' }] },
+    { formula: '1+2', result: 3 },
+    new Date('2018-02-01'),
+  ],
 ];
 
 describe('the same rows, saved in another way', () => {
@@ -43,6 +47,7 @@ describe('the same rows, saved in another way', () => {
     ['mixed line ends', CLEAN_FILE.replace('\n', '\r\n')],
     ['a separator declaration', `"sep=,"\r\n${CLEAN_FILE}`],
     ['title and blank rows', `My things\nExported,2024-11-15\n\n${HEADER}\n,,\n${ROWS}\n\n,,\n`],
+    ['a table of details above', `Date,Name,Owner\n2024-11-15,My list,Sam\n\n${CLEAN_FILE}`],
     ['a row of units', `${HEADER}\n,EUR,\n${ROWS}`],
     ['a row of totals', `${CLEAN_FILE}Total,15.5,`],
     ['tabs', 'Name\tPrice\tBought\nÉtagère blanche\t12.5\t12/31/2018\nCafé, noir\t3\t2/1/2018'],
@@ -50,15 +55,10 @@ describe('the same rows, saved in another way', () => {
       'semicolons below a title',
       'Liste\nName;Price;Bought\nÉtagère blanche;12,50;31.12.2018\nCafé, noir;3,00;01.02.2018',
     ],
-    ['a workbook', writeXlsx({ sheets: [{ name: 'Items', rows: WORKBOOK_ROWS }] })],
+    ['a workbook', createWorkbook({ Items: WORKBOOK_ROWS })],
     [
       'a workbook with a cover sheet',
-      writeXlsx({
-        sheets: [
-          { name: 'About', rows: [['My things']] },
-          { name: 'Items', rows: WORKBOOK_ROWS },
-        ],
-      }),
+      createWorkbook({ About: [['My things']], Items: WORKBOOK_ROWS }),
     ],
   ])('imports alike with %s', async (_, content) => {
     const { collectionId } = await importTable(server, user, await content);
@@ -99,6 +99,28 @@ describe('reading a file', () => {
       rowCount: 2,
       headerRowNumber: 0,
     });
+  });
+
+  it.each([
+    ['00000', 7, '00007'],
+    ['0.00', 1.234, 1.234],
+    ['0%', 0.135, 13.5],
+    ['[$-409]d\\-mmm\\-yy', 45322, '2024-01-31'],
+    ['h:mm', 0.5, '12:00:00'],
+  ])('reads a workbook cell of the format %s', async (numberFormat, value, expected) => {
+    const workbook = await createWorkbook(
+      {
+        Items: [
+          ['Name', 'Detail'],
+          ['Coin', value],
+        ],
+      },
+      numberFormat,
+    );
+
+    const { preview } = await uploadTable(user, workbook);
+
+    expect(preview.items[0]?.values[0]?.value).toBe(expected);
   });
 
   it('keeps an item named Total', async () => {

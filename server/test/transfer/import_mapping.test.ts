@@ -35,6 +35,7 @@ describe('the proposed target', () => {
     ['Trade Quantity', '2', 'field'],
     ['wishlist', '1', 'quantityWanted'],
     ['Keywords', 'gold, rare', 'tags'],
+    ['Tags', 'long '.repeat(20), 'field'],
     ['ISBN13', '9780060929879', 'barcode'],
     ['img_url', 'https://example.com/a.jpg', 'imageUrl'],
     ['Cover', 'Hardback', 'field'],
@@ -144,6 +145,16 @@ describe('quantities', () => {
     expect(await importQuantities(content)).toEqual([
       [1, 0],
       [0, 1],
+    ]);
+  });
+
+  it('come from a sparse count where a flag says that the item is held', async () => {
+    const content = 'objectname,numowned,own,quantity\nA,50000,1,\nB,9000,1,3\nC,200,0,1';
+
+    expect(await importQuantities(content)).toEqual([
+      [1, 0],
+      [3, 0],
+      [0, 0],
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { MAX_TAG_LENGTH } from '../../../domain/limits.ts';
 import { truncateText } from '../../../domain/text.ts';
 import { isEmptyMarker, isWebAddress, type Cell } from '../cells/cell.ts';
 import { readDateCell, readNumericDateCell, type DateOrder } from '../cells/date_cell.ts';
@@ -33,6 +34,8 @@ export interface ColumnProfile {
   values: string[];
   distinctCount: number;
   maxLength: number;
+  /** Whether some cell is too long for a tag even when split at every tag separator. */
+  hasLongPhrase: boolean;
   /** The characters of `LIST_SEPARATORS` that occur. */
   separators: string[];
   numbers: Record<DecimalMark, NumberProfile>;
@@ -68,6 +71,7 @@ export class ColumnProfiler {
       values: [],
       distinctCount: 0,
       maxLength: 0,
+      hasLongPhrase: false,
       separators: [],
       numbers: { '.': createNumbers(), ',': createNumbers() },
       dates: {
@@ -120,6 +124,9 @@ export class ColumnProfiler {
     const { profile, distinctValues } = this;
     profile.filledCount++;
     profile.maxLength = Math.max(profile.maxLength, text.length);
+    profile.hasLongPhrase ||=
+      text.length > MAX_TAG_LENGTH &&
+      text.split(/[,;|]/).some((phrase) => phrase.trim().length > MAX_TAG_LENGTH);
     for (const separator of LIST_SEPARATORS) {
       if (text.includes(separator) && !profile.separators.includes(separator)) {
         profile.separators.push(separator);

@@ -23,7 +23,7 @@ export const HEADER_PATTERNS = {
     '(my )?(notes?|comments?|remarks?)|notizen|bemerkung(en)?|kommentar|commentaires?|notas',
   ),
   quantityHeld: compilePatterns(
-    `${COUNT_WORD} ?${HELD_WORD}|${HELD_WORD} ?${COUNT_WORD}|(number|num|no) owned`,
+    `${COUNT_WORD} ?${HELD_WORD}|${HELD_WORD} ?${COUNT_WORD}`,
     `(total |item |card )?${COUNT_WORD}|number of copies`,
     `(i |is )?${HELD_WORD}|stock|bottles|amount`,
   ),
@@ -61,6 +61,7 @@ export const LOCATION_PATTERNS = compilePatterns(
 
 /** Headers of classifications, from the outermost level to the innermost. */
 export const CATEGORY_PATTERNS = compilePatterns(
+  'collection',
   '(category|theme|kategorie|categorie|categoria)( ?name)?',
   '(sub|unter|sous) ?(category|theme|kategorie|categorie|categoria)( ?name)?',
 );
@@ -68,6 +69,7 @@ export const CATEGORY_PATTERNS = compilePatterns(
 export const IDENTIFIER_HEADER =
   /(^| )(id|uuid|guid|sku|ref|reference|code|key|num|number|no|nr|catalog|catalogue|serial)$|(nummer|objectid)$|^(isbn|ean|upc)/;
 
+export const FLAG_HEADER = new RegExp(`^(i |is )?${HELD_WORD}$`);
 export const OWNERSHIP_HEADER = new RegExp(`(^| |qty)${HELD_WORD}( |$)`);
 
 export const DATE_HEADER =

@@ -2,13 +2,20 @@ import { isCurrencyFormat } from '../../../domain/formats.ts';
 import type { FieldType } from '../../../domain/model.ts';
 import { DATE_ORDERS, type DateOrder } from '../cells/date_cell.ts';
 import { DECIMAL_MARKS, type DecimalMark } from '../cells/number_cell.ts';
+import { readQuantityCell } from '../cells/quantity_cell.ts';
 import {
   isReadable,
   type ColumnProfile,
   type NumberProfile,
   type ReadingProfile,
 } from './column_profile.ts';
-import { DATE_HEADER, foldHeader, HEADER_PATTERNS, rankHeader } from './header_vocabulary.ts';
+import {
+  DATE_HEADER,
+  FLAG_HEADER,
+  foldHeader,
+  HEADER_PATTERNS,
+  rankHeader,
+} from './header_vocabulary.ts';
 
 /** The conventions that a file's unambiguous columns agree on, if they do. */
 export interface FileConventions {
@@ -46,6 +53,14 @@ export function inferFieldType(column: ColumnProfile): FieldType {
   const isCode = rankHeader(column.header, HEADER_PATTERNS.barcode) >= 0;
   const isNumeric = DECIMAL_MARKS.some((mark) => isReadable(column.numbers[mark]));
   return isNumeric && !isCode ? 'number' : 'string';
+}
+
+/** Whether the column says yes or no: in words, or as 1 and 0 under a header such as "Own". */
+export function isFlagColumn(column: ColumnProfile): boolean {
+  const { header, quantities, numbers, values } = column;
+  if (!isReadable(quantities)) return false;
+  const isBinary = values.every((value) => (readQuantityCell(value, '.') ?? 0) <= 1);
+  return isBinary && (!isReadable(numbers['.']) || FLAG_HEADER.test(foldHeader(header)));
 }
 
 /** A format that shows the column's numbers as the file does. Plain numbers need none. */

@@ -8,6 +8,7 @@ import {
   LOCATION_PATTERNS,
   rankHeader,
 } from './header_vocabulary.ts';
+import { isFlagColumn } from './infer_type.ts';
 import { getLabelKey } from './labels.ts';
 
 /** Columns by target. Containers are ordered from the outermost level. */
@@ -48,7 +49,12 @@ export function proposeTargets(
   const isHeldColumn = (column: ColumnProfile): boolean =>
     isReadable(column.quantities) &&
     (!status || column.quantities.positiveCount * 2 >= context.rowCount);
-  assignTarget('quantityHeld', rankColumns(HEADER_PATTERNS.quantityHeld).find(isHeldColumn));
+  const heldColumns = rankColumns(HEADER_PATTERNS.quantityHeld).filter(isHeldColumn);
+  assignTarget(
+    'quantityHeld',
+    heldColumns.find(isFlagColumn),
+    heldColumns.find((column) => !isFlagColumn(column)),
+  );
   assignTarget(
     'quantityWanted',
     ...rankColumns(HEADER_PATTERNS.quantityWanted).filter((column) =>
@@ -57,11 +63,14 @@ export function proposeTargets(
   );
 
   assignTarget('description', rankColumns(HEADER_PATTERNS.description)[0]);
-  assignTarget('tags', rankColumns(HEADER_PATTERNS.tags)[0]);
   assignTarget(
-    'barcode',
-    rankColumns(HEADER_PATTERNS.barcode).find((column) => column.maxLength <= MAX_BARCODE_LENGTH),
+    'tags',
+    rankColumns(HEADER_PATTERNS.tags).find((column) => !column.hasLongPhrase),
   );
+  const codeColumns = rankColumns(HEADER_PATTERNS.barcode).filter(
+    (column) => column.maxLength <= MAX_BARCODE_LENGTH,
+  );
+  assignTarget('barcode', codeColumns.find(isMostlyFilled) ?? codeColumns[0]);
   assignTarget(
     'imageUrl',
     rankColumns(HEADER_PATTERNS.imageUrl).find((column) => isReadable(column.webAddresses)),
@@ -88,10 +97,9 @@ function isStatusColumn(column: ColumnProfile): boolean {
 
 /** A yes/no column titled "Box" says whether the item has its box. */
 function isContainerColumn(column: ColumnProfile): boolean {
-  const isFlag = isReadable(column.quantities) && !isReadable(column.numbers['.']);
   const isPath = column.separators.length > 0;
   return (
-    !isFlag &&
+    !isFlagColumn(column) &&
     column.webAddresses.readCount === 0 &&
     (isPath || column.maxLength <= MAX_CONTAINER_NAME_LENGTH)
   );

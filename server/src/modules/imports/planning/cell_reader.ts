@@ -18,7 +18,8 @@ export interface MappedColumn {
   title: string;
   rule: ColumnRule;
   field: Field | undefined;
-  /** Whether a blank cell is an unticked box, and so a quantity of 0. */
+  isFlag: boolean;
+  /** Whether a blank cell means a quantity of 0 instead of the default. */
   isBlankZero: boolean;
 }
 
@@ -69,7 +70,7 @@ export class CellReader {
   readBarcode(): string | undefined {
     if (isEmptyMarker(this.cell)) return this.addNote('empty_marker');
     if (SCIENTIFIC_NOTATION.test(this.text)) return this.addNote('damaged_barcode');
-    const code = stripBarcodeSeparators(this.text.replace(/^'|\.0$/g, ''));
+    const code = stripBarcodeSeparators(this.text.replace(/^['[]|(\.0|\])$/g, ''));
     return this.limitLength(code, limits.MAX_BARCODE_LENGTH) || undefined;
   }
 

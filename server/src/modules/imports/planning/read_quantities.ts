@@ -1,3 +1,4 @@
+import { MAX_QUANTITY } from '../../../domain/limits.ts';
 import type { CellReader, ReadersByTarget } from './cell_reader.ts';
 
 interface Quantities {
@@ -7,7 +8,7 @@ interface Quantities {
 
 /** Beside a status, the count is that of whatever the status says: three held, or three wanted. */
 export function readQuantities(readers: ReadersByTarget): Quantities {
-  const count = readLargest(readers.quantityHeld);
+  const count = readHeldCount(readers.quantityHeld);
   const qtyWanted = readLargest(readers.quantityWanted);
   const [status] = readers.status;
   switch (status?.column.rule.statuses.find(({ value }) => value === status.text)?.meaning) {
@@ -22,9 +23,28 @@ export function readQuantities(readers: ReadersByTarget): Quantities {
   }
 }
 
-function readLargest(readers: readonly CellReader[]): number | undefined {
-  const quantities = readers
+/** Count columns add up. A flag beside them says whether the item is held at all. */
+function readHeldCount(readers: readonly CellReader[]): number | undefined {
+  const flag = readLargest(readers.filter(({ column }) => column.isFlag));
+  if (flag === 0) return 0;
+  const counts = readFilled(readers.filter(({ column }) => !column.isFlag));
+  if (counts.length === 0) return flag;
+  return (
+    Math.min(
+      MAX_QUANTITY,
+      counts.reduce((sum, count) => sum + count),
+    ) ||
+    (flag ?? 0)
+  );
+}
+
+function readFilled(readers: readonly CellReader[]): number[] {
+  return readers
     .map((reader) => reader.readQuantity())
     .filter((quantity) => quantity !== undefined);
+}
+
+function readLargest(readers: readonly CellReader[]): number | undefined {
+  const quantities = readFilled(readers);
   return quantities.length > 0 ? Math.max(...quantities) : undefined;
 }

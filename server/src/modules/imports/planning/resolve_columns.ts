@@ -4,10 +4,10 @@ import { MAX_FIELDS_PER_COLLECTION } from '../../../domain/limits.ts';
 import type { Field } from '../../../domain/model.ts';
 import { getNextPosition } from '../../../domain/positions.ts';
 import { validateField } from '../../../domain/validation.ts';
-import { isReadable, type CellExample, type ColumnProfile } from '../mapping/column_profile.ts';
+import { type CellExample, type ColumnProfile } from '../mapping/column_profile.ts';
 import { isFieldRule, type ColumnMapping, type ColumnRule } from '../mapping/column_rule.ts';
 import { OWNERSHIP_HEADER, foldHeader } from '../mapping/header_vocabulary.ts';
-import { findNearReading, inferFieldType } from '../mapping/infer_type.ts';
+import { findNearReading, inferFieldType, isFlagColumn } from '../mapping/infer_type.ts';
 import { getColumnLabel, getLabelKey, indexFieldsByLabel } from '../mapping/labels.ts';
 import type { NoteLog } from '../notes.ts';
 import type { MappedColumn } from './cell_reader.ts';
@@ -52,7 +52,9 @@ export function resolveColumns(
       else if (field.type !== getFieldType(rule)) addNote('field_type_mismatch');
     }
     checkReading(profile, rule, addNote);
-    columns.push({ index, title, rule, field, isBlankZero: isBlankZero(profile) });
+    const isFlag = isFlagColumn(profile);
+    const isBlankZero = isFlag || OWNERSHIP_HEADER.test(foldHeader(profile.header));
+    columns.push({ index, title, rule, field, isFlag, isBlankZero });
   }
 
   if (!columns.some(({ rule }) => rule.target === 'name')) notes.add('name_column_required');
@@ -104,9 +106,4 @@ function checkReading(
   if (type === 'string' && blockingCell && inferFieldType(profile) === 'string') {
     addNote('kept_as_text', blockingCell);
   }
-}
-
-function isBlankZero(profile: ColumnProfile): boolean {
-  const isFlag = !isReadable(profile.numbers['.']) && !isReadable(profile.numbers[',']);
-  return isFlag || OWNERSHIP_HEADER.test(foldHeader(profile.header));
 }

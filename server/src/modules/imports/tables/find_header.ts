@@ -1,10 +1,11 @@
 import { isEmptyMarker, type Cell } from '../cells/cell.ts';
 import { readDateCell } from '../cells/date_cell.ts';
 import { DECIMAL_MARKS, readNumberCell } from '../cells/number_cell.ts';
-import { isKnownHeader } from '../mapping/header_vocabulary.ts';
+import { HEADER_PATTERNS, isKnownHeader, rankHeader } from '../mapping/header_vocabulary.ts';
 import type { TableRow } from './table.ts';
 
 const MIN_HEADER_COVERAGE = 0.7;
+const MAX_DETAIL_ROW_COUNT = 4;
 const UNIT = /^[([]?(mm|cm|m|in|g|kg|oz|ml|cl|l|%|pcs|\p{Sc}|USD|EUR|GBP|CHF|-)[)\]]?$/u;
 const TOTAL_LABEL = /^((grand )?totals?|sum|summe|gesamt|totale?|totaal|totalt|итого|合計)\s*:?$/i;
 
@@ -22,6 +23,19 @@ export function findHeader(rows: readonly TableRow[]): TableRow | null {
     getCoverage(row, candidates.slice(index + 1)) >= MIN_HEADER_COVERAGE;
   const hasKnownHeader = (row: TableRow): boolean =>
     row.cells.some((cell) => isKnownHeader(String(cell)));
+
+  // Details above the table may be a small table themselves, which a blank row then ends.
+  const headerAfterGap = candidates.slice(0, MAX_DETAIL_ROW_COUNT + 1).find((row, index) => {
+    const isAfterGap = row.rowNumber > (candidates[index - 1]?.rowNumber ?? Infinity) + 1;
+    const hasNameHeader = row.cells.some(
+      (cell) => rankHeader(String(cell), HEADER_PATTERNS.name) === 0,
+    );
+    const isRepeat = candidates
+      .slice(0, index)
+      .some(({ cells }) => cells.join() === row.cells.join());
+    return isAfterGap && hasNameHeader && !isRepeat && !hasValues(row) && isCovering(row, index);
+  });
+  if (headerAfterGap) return headerAfterGap;
 
   const coveringIndex = candidates.findIndex(isCovering);
   const [firstWideRow, nextRow] = candidates.slice(Math.max(coveringIndex, 0));

@@ -1,7 +1,7 @@
 import { isZipFile, readSignature } from '../../backups/zip_archive.ts';
 import { ImportError } from '../notes.ts';
 import { openCsv } from './open_csv.ts';
-import { openXlsx } from './open_xlsx.ts';
+import { openXlsx } from './xlsx/open_xlsx.ts';
 import type { ReadOptions, Table } from './table.ts';
 
 /** Microsoft's compound file, which holds `.xls` workbooks and encrypted `.xlsx` workbooks. */

@@ -1,0 +1,68 @@
+import { SaxesParser } from 'saxes';
+import type { ZipArchive } from '../../../backups/zip_archive.ts';
+
+export type Attributes = Record<string, string | undefined>;
+
+/** Element names are without their namespace prefix. `text` is that since the last opening tag. */
+export interface XmlHandlers {
+  onOpen?: (name: string, attributes: Attributes) => void;
+  onClose?: (name: string, text: string) => void;
+}
+
+/** Parses an entry chunk by chunk and yields after each, so the caller sets the pace. */
+export async function* streamXml(
+  archive: ZipArchive,
+  entryName: string,
+  handlers: XmlHandlers,
+): AsyncGenerator<void> {
+  const entry = await archive.openEntry(entryName);
+  if (!entry) return;
+  const parser = new SaxesParser({ position: false });
+  let text = '';
+  parser.on('opentag', ({ name, attributes }) => {
+    text = '';
+    handlers.onOpen?.(getLocalName(name), attributes);
+  });
+  parser.on('text', (part) => (text += part));
+  parser.on('cdata', (part) => (text += part));
+  parser.on('closetag', ({ name }) => handlers.onClose?.(getLocalName(name), text));
+  for await (const chunk of entry.stream.setEncoding('utf8')) {
+    parser.write(chunk as string);
+    yield;
+  }
+  parser.close();
+}
+
+export async function readXml(
+  archive: ZipArchive,
+  entryName: string,
+  handlers: XmlHandlers,
+): Promise<void> {
+  const chunks = streamXml(archive, entryName, handlers);
+  while (!(await chunks.next()).done);
+}
+
+function getLocalName(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/** Joins the runs of a rich text, without its phonetic guides. */
+export class RichText {
+  private text = '';
+  private isPhonetic = false;
+
+  open(name: string): void {
+    if (name === 'rPh') this.isPhonetic = true;
+  }
+
+  close(name: string, text: string): void {
+    if (name === 'rPh') this.isPhonetic = false;
+    if (name === 't' && !this.isPhonetic) this.text += text;
+  }
+
+  take(): string {
+    const { text } = this;
+    this.text = '';
+    return text;
+  }
+}
