@@ -17,14 +17,14 @@ async function signOutFromPasskeys(device: Device): Promise<void> {
 }
 
 test('a passkey signs the user in', async ({ account, openDevice }) => {
-  await account.createCollection();
+  await account.createCollection({ name: 'Medals' });
   const device = await openDevice(account.email);
   await addPasskey(device);
   await signOutFromPasskeys(device);
 
   await device.tap('Sign in with a passkey');
 
-  await expect(device.getText('Coins')).toBeVisible();
+  await expect(device.getText('Medals')).toBeVisible();
 });
 
 test('a second passkey on the same device is explained', async ({ account, openDevice }) => {
@@ -54,14 +54,14 @@ test('deleting an account names its collections and members, then removes them',
   account,
   openDevice,
 }) => {
-  const { id } = await account.createCollection();
+  const { id } = await account.createCollection({ name: 'Medals' });
   const { email } = await createMember(server, account, id, 'WRITE');
   const [owner, member] = await Promise.all([openDevice(account.email), openDevice(email)]);
   await openTab(member, 'Shared with me');
-  await expect(member.getText('Coins')).toBeVisible();
+  await expect(member.getText('Medals')).toBeVisible();
   await openTab(owner, 'Settings');
   await owner.tap('Delete account');
-  await expect(owner.getText('Coins')).toBeVisible();
+  await expect(owner.getText('Medals')).toBeVisible();
   await expect(owner.getText(new RegExp(email))).toBeVisible();
 
   await owner.tap('Delete my account');

@@ -30,7 +30,7 @@ test('acceptance 9: watch notification', async ({ server, account, openDevice })
 test('a member’s tap opens the activity above the collection', async ({ account, openDevice }) => {
   const { id } = await account.createCollection();
   const device = await openDevice(account.email);
-  await expect(device.getText('Coins')).toBeVisible();
+  await expect(device.getButton(/^Coins.*Owner$/)).toBeVisible();
 
   await device.page.evaluate(
     (collectionId) => window.vitrineFakes.push.emitNotification({ collectionId, isTapped: true }),

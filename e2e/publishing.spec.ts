@@ -102,7 +102,7 @@ test('a report reaches the operator', async ({ server, account, openDevice }) =>
   const device = await openDevice(createEmailAddress());
   await openPublicCollection(device, name);
 
-  await chooseFromMenu(device, 'Report collection');
+  await chooseFromMenu(device, 'Report abuse');
   await tapInSheet(device, 'Spam or a scam');
   await getInput(device, 'Details (optional)').fill('Sells replicas');
   await device.tap('Send report');

@@ -78,7 +78,7 @@ test('public collections', async ({ account, openDevice }) => {
   await device.open('Film cameras');
   await device.tap('More');
   await captureScreen(device, 'public_menu');
-  await tapInSheet(device, 'Report collection');
+  await tapInSheet(device, 'Report abuse');
   await tapInSheet(device, 'Spam or a scam');
   await captureScreen(device, 'public_report');
   await device.tap('Send report');

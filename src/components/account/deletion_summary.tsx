@@ -11,7 +11,7 @@ type Members = AccountDeletionSummary['ownedCollections'][number]['members'];
 
 function describeMembers(members: Members): string {
   if (members.length === 0) return 'No other members';
-  return `Also lost to ${members.map(({ displayName, email }) => `${displayName} (${email})`).join(', ')}`;
+  return `Shared with ${members.map(({ displayName, email }) => `${displayName} (${email})`).join(', ')}`;
 }
 
 /** Names everything that deleting the account removes, and what it leaves. */
@@ -40,7 +40,7 @@ export function DeletionSummary({ summary }: { summary: AccountDeletionSummary }
           <ListRow
             leading={<CollectionGlyph color="blue" iconName="account-outline" />}
             title="Your profile"
-            subtitle="Your name, passkeys and sign-ins on every device"
+            subtitle="Your name, passkeys and sign-ins"
           />
         </CardList>
       </Section>
@@ -50,7 +50,7 @@ export function DeletionSummary({ summary }: { summary: AccountDeletionSummary }
             <ListRow
               leading={<CollectionGlyph color="sage" iconName="account-multiple-outline" />}
               title={`${formatCount(sharedCollectionCount, 'collection')} shared with you`}
-              subtitle="Items you added there stay, without your name"
+              subtitle="Your items stay, without your name"
             />
           </CardList>
         </Section>

@@ -28,7 +28,7 @@ export function NotificationSettings(): ReactElement {
         label="Notifications"
         description={
           isPushAvailable
-            ? 'When someone changes a collection you watch'
+            ? 'For the collections you watch'
             : 'This server does not send notifications'
         }
         value={isEnabled && settings?.permission === 'granted'}
@@ -39,7 +39,7 @@ export function NotificationSettings(): ReactElement {
         <Notice
           icon="bell-off-outline"
           message="Notifications for Vitrine are turned off in your phone’s settings."
-          action={{ label: 'Open settings', onPress: system.openSettings }}
+          action={{ label: 'Open settings', onPress: () => system.openSettings() }}
           style={styles.notice}
         />
       )}

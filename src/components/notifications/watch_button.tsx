@@ -33,7 +33,7 @@ export function WatchButton({ collection: { id, isWatched } }: WatchButtonProps)
       });
     } else if ((await requestPermission()) !== 'granted') {
       showToast('Watching, but Vitrine is not allowed to notify you.', {
-        action: { label: 'Open settings', onPress: system.openSettings },
+        action: { label: 'Open settings', onPress: () => system.openSettings() },
       });
     } else {
       showToast('Watching. You’ll be notified when someone changes an item.');

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text_field';
 import { showToast } from '@/components/ui/toast';
 import { useReportCollection } from '@/hooks/use_moderation';
+import type { IconName } from '@/theme/icons';
 import type { Collection } from '@domain/model';
 import {
   MAX_REPORT_COMMENT_LENGTH,
@@ -17,6 +18,14 @@ import {
   REPORT_REASONS,
   type ReportReason,
 } from '@domain/sharing';
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  offensive: 'emoticon-angry-outline',
+  spam: 'bullhorn-outline',
+  privacy: 'eye-lock-outline',
+  illegal: 'gavel',
+  other: 'dots-horizontal-circle-outline',
+};
 
 interface ReportSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   collection: Pick<Collection, 'id' | 'name'>;
@@ -49,13 +58,13 @@ export function ReportSheet({ collection, isOpen, onClose }: ReportSheetProps): 
         />
       }
     >
-      <Text color="textSecondary">What is wrong with it? The owner won’t see your report.</Text>
+      <Text color="textSecondary">The owner won’t see your report.</Text>
       <View>
         {REPORT_REASONS.map((option) => (
           <ListRow
             key={option}
             isFlush
-            icon={option === reason ? 'radiobox-marked' : 'radiobox-blank'}
+            icon={REASON_ICONS[option]}
             title={REPORT_REASON_LABELS[option]}
             isSelected={option === reason}
             onPress={() => setReason(option)}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListValuesLine } from '@/components/items/list_values_line';
 import { ItemThumbnail } from '@/components/photos/item_thumbnail';
 import { Text } from '@/components/ui/text';
+import { getListValues } from '@/formatting/item_text';
+import { useInputLocale } from '@/hooks/use_input_locale';
 import { spacing } from '@/theme/tokens';
 import type { Collection, Field, Item } from '@domain/model';
 
@@ -15,6 +16,7 @@ interface PreviewItemProps {
 
 /** Everything that a stranger can read about an item, including what lists omit. */
 export function PreviewItem({ collection, item, publicFields }: PreviewItemProps): ReactElement {
+  const { separators } = useInputLocale();
   const fields = publicFields.map((field) => ({ ...field, showInList: true }));
   return (
     <View style={styles.row}>
@@ -23,7 +25,16 @@ export function PreviewItem({ collection, item, publicFields }: PreviewItemProps
         <Text variant="rowTitle" numberOfLines={2}>
           {item.name}
         </Text>
-        <ListValuesLine item={item} fields={fields} />
+        <View style={styles.values}>
+          {getListValues(item, fields, separators).map(({ fieldId, label, text }) => (
+            <Text key={fieldId} variant="caption" color="textSecondary" style={styles.value}>
+              {label}{' '}
+              <Text color="text" weight="medium">
+                {text}
+              </Text>
+            </Text>
+          ))}
+        </View>
         {item.description ? (
           <Text variant="caption" color="textSecondary">
             {item.description}
@@ -46,5 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  value: { flexShrink: 1 },
   labels: { flex: 1, justifyContent: 'center' },
 });

@@ -73,7 +73,8 @@ export function PublishForm({ collection, fields }: PublishFormProps): ReactElem
     isPublic && !isDirty ? (
       <Button
         {...buttonState}
-        variant="destructive"
+        variant="secondary"
+        icon="lock-outline"
         label="Unpublish"
         onPress={confirmUnpublishing}
       />
@@ -88,8 +89,7 @@ export function PublishForm({ collection, fields }: PublishFormProps): ReactElem
         <PublicAddressCard collectionId={collection.id} />
       ) : (
         <Text color="textSecondary">
-          Anyone will be able to find this collection and read it, in the app and on the web. Check
-          that names and descriptions don’t reveal where you keep things.
+          Anyone will be able to find and read it. Check that nothing reveals where you keep things.
         </Text>
       )}
       <Section

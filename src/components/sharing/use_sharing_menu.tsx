@@ -55,7 +55,7 @@ export function useSharingMenu(collection: LocalCollection): SharingMenu {
   const exitActions: SheetAction[] = [];
   if (role !== 'OWNER') {
     exitActions.push({
-      label: 'Report collection',
+      label: 'Report abuse',
       icon: 'flag-outline',
       onPress: () => setIsReportOpen(true),
       ...onlineOnly,
