@@ -23,8 +23,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { scope: 'worker', option: true }],
 
   server: [
-    async ({ isSeeded }, provide) => {
-      const server = await ServerProcess.create({ isSeeded });
+    async ({ isSeeded }, provide, workerInfo) => {
+      const server = await ServerProcess.create({
+        isSeeded,
+        // The dev server accepts passkeys from the preview's origin.
+        environment: { PREVIEW_PORT: new URL(workerInfo.project.use.baseURL ?? '').port },
+      });
       await provide(server);
       await server.dispose();
     },
