@@ -7,6 +7,9 @@ import type { Session } from '@/sync/auth_store';
 
 import { useSession } from './use_session';
 
+/** A viewer who does not watch a collection gets no live hints, so an open one is polled. */
+const VIEWER_POLL_INTERVAL_MS = 10_000;
+
 export interface OpenedCollection {
   status: 'loading' | 'ready' | 'notFound' | 'offline';
   retry(): void;
@@ -52,6 +55,7 @@ export function useOpenCollection(collectionId: string): OpenedCollection {
     queryFn: () => openCollection(session, collectionId),
     networkMode: 'always',
     gcTime: 0,
+    refetchInterval: ({ state }) => state.data === 'ready' && VIEWER_POLL_INTERVAL_MS,
   });
 
   const { store } = session.engine;
