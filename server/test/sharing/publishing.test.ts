@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { Field } from '../../src/domain/model.ts';
+import { runDueJobs } from '../../src/jobs/runner.ts';
 import { PUBLIC_PAGE_SIZE } from '../../src/modules/publishing/public_listing.ts';
 import type { PublicCollectionPage } from '../../src/modules/publishing/schemas.ts';
+import { createForm } from '../access/fixture.ts';
 import { createCollection, createField, createItem, readBody } from '../support/factories.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser, type TestUser } from '../support/test_user.ts';
@@ -43,6 +45,28 @@ describe('publishing', () => {
     const field = await createField(owner, collectionId, { type: 'number', format: '0.00 €' });
 
     expect(field.isMembersOnly).toBe(true);
+  });
+
+  it('makes a field members-only when it gets a currency format', async () => {
+    const { owner, collectionId } = await createOwnedCollection(server);
+    const field = await createField(owner, collectionId, { type: 'number' });
+    await publish(owner, collectionId, [field.id]);
+
+    await owner.request('PATCH', `/fields/${field.id}`, { format: '$0.00' });
+
+    expect(await readFieldLabels(collectionId)).toEqual([]);
+  });
+
+  it('starts an imported price column as members-only', async () => {
+    const owner = await createUser(server);
+    const form = createForm({}, 'Name,Price\nPenny,$1.50\n', 'coins.csv');
+    const { id } = await readBody<{ id: string }>(owner.request('POST', '/imports', form));
+    const { collectionId } = (await owner.request('POST', `/imports/${id}/commit`, {})).json();
+
+    await runDueJobs(server.context);
+
+    const { fields } = (await owner.request('GET', `/collections/${collectionId}/changes`)).json();
+    expect(fields).toMatchObject([{ label: 'Price', isMembersOnly: true }]);
   });
 
   it('starts a field added after publishing as members-only', async () => {
