@@ -122,3 +122,19 @@ test('opens a container by scanning its printed label', async ({ account, openDe
 
   await expect(device.getText('5 Francs')).toBeVisible();
 });
+
+test('keeps an unsaved continuous scan across a restart', async ({ account, openDevice }) => {
+  await account.createCollection({ name: 'Shelf' });
+  const device = await openDevice(account.email);
+  await device.open('Shelf');
+  await openScanner(device);
+  await device.page.getByRole('radio', { name: 'Continuous' }).click();
+  await scanCode(device, CODES.book);
+  await expect(device.getText('The Salt Road')).toBeVisible();
+
+  await device.launch();
+  await device.open('Shelf');
+  await openScanner(device);
+
+  await expect(device.getButton('Review 1 item')).toBeVisible();
+});

@@ -33,16 +33,16 @@ export function drawArcText(text: string, radius: number, fontSize: number, fill
     .join('');
 }
 
-/** A softly lit square of 1000 units with its origin at the centre. */
+/** A softly lit ground with its origin at the centre. Thumbnails show its central square. */
 export function drawCanvas(backgroundColor: string, content: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="1000" height="1000" viewBox="-500 -500 1000 1000">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1000" viewBox="-600 -500 1200 1000">
     <radialGradient id="light" cx="0.35" cy="0.25" r="0.95">
       <stop offset="0" stop-color="#fff" stop-opacity="0.1"/>
       <stop offset="1" stop-color="#000" stop-opacity="0.12"/>
     </radialGradient>
     <filter id="shadow" x="-20%" y="-20%" width="140%" height="140%"><feGaussianBlur stdDeviation="13"/></filter>
-    <rect x="-500" y="-500" width="1000" height="1000" fill="${backgroundColor}"/>
-    <rect x="-500" y="-500" width="1000" height="1000" fill="url(#light)"/>
+    <rect x="-600" y="-500" width="1200" height="1000" fill="${backgroundColor}"/>
+    <rect x="-600" y="-500" width="1200" height="1000" fill="url(#light)"/>
     ${content}
   </svg>`;
 }

@@ -11,7 +11,7 @@ import type { ItemPhoto } from '@/sync/photos/item_photos';
 
 import { FullPhoto } from './full_photo';
 
-const MAX_ZOOM = 6;
+const MAX_ZOOM = 4;
 /** How far a photo is pulled up or down to close the viewer. */
 const CLOSING_PULL_DISTANCE = 120;
 
