@@ -46,6 +46,9 @@ const getClientExecutor = memoize((client: pg.PoolClient): Executor =>
   drizzle(client, { casing: 'snake_case' }),
 );
 
+/** The name of a statement that PostgreSQL must plan for each call's parameters. */
+export const UNNAMED = '';
+
 /** Builds a frequent query once per executor instead of once per request. */
 export function defineStatement<Statement>(
   prepare: (executor: Executor) => Statement,

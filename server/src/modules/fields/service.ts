@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { fieldDefs } from '../../database/schema/index.ts';
-import { isCurrencyFormat, isValidFormat } from '../../domain/formats.ts';
+import { isNewFieldMembersOnly, isUpdatedFieldMembersOnly } from '../../domain/field_visibility.ts';
+import { isValidFormat } from '../../domain/formats.ts';
 import { mergeFieldValues } from '../../domain/item_edits.ts';
 import { MAX_FIELDS_PER_COLLECTION } from '../../domain/limits.ts';
 import type { Field } from '../../domain/model.ts';
@@ -44,7 +45,7 @@ export async function createField(write: Write, input: FieldInput): Promise<Fiel
     ...properties,
     collectionId: write.collection.id,
     position: getNextPosition(fields.at(-1)?.position ?? null),
-    isMembersOnly: write.collection.isPublic || isCurrencyFormat(properties),
+    isMembersOnly: isNewFieldMembersOnly(properties, write.collection.isPublic),
   };
   await write.transaction.insert(fieldDefs).values({ ...field, revision: write.revision });
   write.activity = { kind: 'field.create', subjectId: field.id, subjectName: field.label };
@@ -54,13 +55,12 @@ export async function createField(write: Write, input: FieldInput): Promise<Fiel
 function applyFieldPatch(field: Field, patch: FieldPatch): Field {
   const type = patch.type ?? field.type;
   const format = patch.format ?? (isValidFormat(type, field.format) ? field.format : '');
-  const becomesPrice = isCurrencyFormat({ type, format }) && !isCurrencyFormat(field);
   return {
     ...field,
     ...patch,
     label: patch.label?.trim() ?? field.label,
     format,
-    isMembersOnly: field.isMembersOnly || becomesPrice,
+    isMembersOnly: isUpdatedFieldMembersOnly(field, { type, format }),
   };
 }
 

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { fieldDefs } from '../../database/schema/index.ts';
 import type { Item } from '../../domain/model.ts';
 import type { Access } from '../collections/access.ts';
@@ -41,21 +41,39 @@ const COMMON_ARGUMENTS = sql.raw(
     .join(`, ',', `),
 );
 
-/** `concat` is used because `row_to_json` escapes every key and id, which doubles a download's time. */
-function buildItemJson(fieldValues: SQL, updatedBy: string): SQL<string> {
-  return sql`concat('{', ${COMMON_ARGUMENTS}, ',"fieldValues":', ${fieldValues}, ',"updatedBy":', ${sql.raw(updatedBy)}, '}')`;
+export interface Viewer<Parameter = never> {
+  isMember: boolean | Parameter;
+  collectionId: string | Parameter;
 }
 
-/** An `items` row as the JSON text of an `Item`, which the feed forwards unparsed. */
-export const memberItemJson = buildItemJson(sql`items.field_values`, encodeId('items.updated_by'));
+export const VIEWER_PLACEHOLDERS = {
+  isMember: sql.placeholder('isMember'),
+  collectionId: sql.placeholder('collectionId'),
+};
 
-/** The public audience gets neither members-only values nor the identity of members. */
-export function getItemJson({ audience, collection }: Access): SQL<string> {
-  if (audience === 'member') return memberItemJson;
-  const hiddenFieldIds = sql`array(
+export function getViewer({ audience, collection }: Access): Viewer {
+  return { isMember: audience === 'member', collectionId: collection.id };
+}
+
+/** Unlike `row_to_json`, `concat` does not spend time on escaping every key and id. */
+function concatenateJson(fieldValues: SQL, updatedBy: SQL): SQL<string> {
+  return sql`concat('{', ${COMMON_ARGUMENTS}, ',"fieldValues":', ${fieldValues}, ',"updatedBy":', ${updatedBy}, '}')`;
+}
+
+const updatedBy = sql.raw(encodeId('items.updated_by'));
+
+/** An `items` row as the JSON text of an `Item`, as members see it. */
+export const memberItemJson = concatenateJson(sql`items.field_values`, updatedBy);
+
+/** The same for either audience. The public one gets neither members-only values nor member ids. */
+export function buildItemJson({ isMember, collectionId }: Viewer<Placeholder>): SQL<string> {
+  const publicValues = sql`items.field_values::jsonb - array(
     select field.id::text from ${fieldDefs} as field
-    where field.collection_id = ${collection.id} and field.is_members_only)`;
-  return buildItemJson(sql`items.field_values::jsonb - ${hiddenFieldIds}`, `'null'`);
+    where field.collection_id = ${collectionId} and field.is_members_only)`;
+  return concatenateJson(
+    sql`case when ${isMember} then items.field_values::text else (${publicValues})::text end`,
+    sql`case when ${isMember} then ${updatedBy} else 'null' end`,
+  );
 }
 
 export function parseItem(row: { json: string }): Item {

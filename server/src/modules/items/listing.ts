@@ -1,13 +1,14 @@
-import { and, asc, desc, eq, notExists, type SQL, sql } from 'drizzle-orm';
+import { asc, desc, eq, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { fieldValues, items } from '../../database/schema/index.ts';
+import { items } from '../../database/schema/index.ts';
 import type { Item, ItemSort } from '../../domain/model.ts';
 import { requireFound } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
 import { requireVisibleContainer } from '../containers/lookup.ts';
 import { listFields } from '../fields/reading.ts';
-import { getItemJson, parseItem } from './item_json.ts';
-import { isLiveItem, queryItems } from './reading.ts';
+import { getViewer, parseItem } from './item_json.ts';
+import { FIELD_LISTINGS } from './listing_statements.ts';
+import { queryItems } from './reading.ts';
 
 export interface ItemListing<Sort = ItemSort> {
   containerId: string;
@@ -31,7 +32,6 @@ function getOrder(sort: Exclude<ItemSort, FieldSort>): SQL[] {
   return [...columns, items.id].map(sort.direction === 'ascending' ? asc : desc);
 }
 
-/** Reads the items that have a value from the sort index, and then those without one. */
 async function queryItemsByField(
   executor: Executor,
   access: Access,
@@ -44,44 +44,15 @@ async function queryItemsByField(
     `Field ${sort.fieldId}`,
   );
 
-  const isValueOfItem = and(
-    eq(fieldValues.fieldId, sort.fieldId),
-    eq(fieldValues.containerId, containerId),
-    eq(fieldValues.itemId, items.id),
-  );
-  const valueColumns = [fieldValues.numberValue, fieldValues.dateValue, fieldValues.textSortKey];
-  const rows = await executor
-    .select({ json: getItemJson(access) })
-    .from(fieldValues)
-    .innerJoin(items, isValueOfItem)
-    .where(isLiveItem(access.collection.id))
-    .orderBy(...valueColumns.map(sort.direction === 'ascending' ? asc : desc), ...NAME_ORDER)
-    .limit(limit)
-    .offset(offset);
-  const itemsWithValue = rows.map(parseItem);
-  if (rows.length === limit) return itemsWithValue;
-
-  const isInContainer = eq(items.containerId, containerId);
-  const hasNoValue = notExists(
-    executor
-      .select({ one: sql`1` })
-      .from(fieldValues)
-      .where(isValueOfItem),
-  );
-  const valueCount =
-    rows.length > 0 || offset === 0
-      ? offset + rows.length
-      : await executor.$count(
-          items,
-          and(isLiveItem(access.collection.id), isInContainer, sql`not ${hasNoValue}`),
-        );
-  const itemsWithoutValue = await queryItems(executor, access, {
-    where: and(isInContainer, hasNoValue),
-    orderBy: NAME_ORDER,
-    limit: limit - rows.length,
-    offset: Math.max(0, offset - valueCount),
+  const rows = await FIELD_LISTINGS[sort.direction](executor).execute({
+    ...getViewer(access),
+    containerId,
+    fieldId: sort.fieldId,
+    offset,
+    limit,
+    end: offset + limit,
   });
-  return [...itemsWithValue, ...itemsWithoutValue];
+  return rows.map(parseItem);
 }
 
 /** A page of the items directly inside a container. Empty values sort last in both directions. */

@@ -4,7 +4,7 @@ import { items } from '../../database/schema/index.ts';
 import type { Item } from '../../domain/model.ts';
 import { requireFound } from '../../http/api_error.ts';
 import type { Access } from '../collections/access.ts';
-import { getItemJson, memberItemJson, parseItem } from './item_json.ts';
+import { buildItemJson, getViewer, memberItemJson, parseItem } from './item_json.ts';
 
 export interface ItemQuery {
   where: SQL | undefined;
@@ -49,7 +49,7 @@ export async function queryItems(
   query: ItemQuery,
 ): Promise<Item[]> {
   const rows = await executor
-    .select({ json: getItemJson(access) })
+    .select({ json: buildItemJson(getViewer(access)) })
     .from(items)
     .where(and(isLiveItem(access.collection.id), query.where))
     .orderBy(...query.orderBy)

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { MAX_QUANTITY, MAX_SEARCH_RESULTS } from '../../domain/limits.ts';
+import { MAX_ITEMS_PER_COLLECTION, MAX_QUANTITY, MAX_SEARCH_RESULTS } from '../../domain/limits.ts';
 import type { Item, ItemSort } from '../../domain/model.ts';
 import { idSchema } from '../../http/schemas.ts';
 
@@ -80,7 +80,7 @@ export const listingQuerySchema = z.object({
     .default('name')
     .describe('A property or a field id'),
   direction: z.enum(['ascending', 'descending']).default('ascending'),
-  offset: z.coerce.number().int().min(0).default(0),
+  offset: z.coerce.number().int().min(0).max(MAX_ITEMS_PER_COLLECTION).default(0),
   limit: z.coerce.number().int().min(1).max(MAX_SEARCH_RESULTS).default(50),
 });
 

@@ -17,8 +17,26 @@ export interface FeedRequest {
   limit: number;
 }
 
-/** Returns one page of changes as JSON text. The role check and all rows come from one snapshot. */
-export function readFeedPage(database: Database, request: FeedRequest): Promise<string> {
+/**
+ * Adds `items` to `page` without parsing them. Encoding them one by one is faster than joining
+ * them, where a single non-Latin character would widen the whole string.
+ */
+function encodePage(page: object, items: string[]): Buffer {
+  const parts = [
+    `${JSON.stringify(page).slice(0, -1)},"items":[`,
+    ...items.flatMap((item, index) => (index === 0 ? item : [',', item])),
+    ']}',
+  ];
+  const bytes = Buffer.allocUnsafe(
+    parts.reduce((total, part) => total + Buffer.byteLength(part), 0),
+  );
+  let offset = 0;
+  for (const part of parts) offset += bytes.write(part, offset);
+  return bytes;
+}
+
+/** Returns one page of changes as JSON. The role check and all rows come from one snapshot. */
+export function readFeedPage(database: Database, request: FeedRequest): Promise<Buffer> {
   const { userId, collectionId, limit } = request;
   return readSnapshot(database, async (snapshot) => {
     const access = await authorize(snapshot, userId, collectionId, 'view');
@@ -50,6 +68,6 @@ export function readFeedPage(database: Database, request: FeedRequest): Promise<
       epoch,
       itemCount,
     };
-    return `${JSON.stringify(page).slice(0, -1)},"items":${items.rows}}`;
+    return encodePage(page, items.rows);
   });
 }

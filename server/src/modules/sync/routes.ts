@@ -32,7 +32,7 @@ export const feedPageSchema = z.object({
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
-/** The page is already JSON text, which Fastify sends as it is; the schema only documents it. */
+/** The page is already encoded, which Fastify sends as it is; the schema only documents it. */
 const feedResponses: object = { 200: feedPageSchema };
 
 export function registerSyncRoutes(app: App, { database }: Context): void {
@@ -50,7 +50,7 @@ export function registerSyncRoutes(app: App, { database }: Context): void {
         cursor,
         limit,
       });
-      return reply.type('application/json').send(page);
+      return reply.type('application/json; charset=utf-8').send(page);
     },
   );
 }
