@@ -1,5 +1,6 @@
 /** What an import or a restore has to tell about a file, and the sentence for each case. */
 
+import { formatCount } from './formats.ts';
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_FIELDS_PER_COLLECTION,
@@ -7,6 +8,7 @@ import {
   MAX_ITEMS_PER_COLLECTION,
   MAX_TAGS_PER_ITEM,
 } from './limits.ts';
+import { MAX_IMPORT_CONTAINERS } from './transfer_limits.ts';
 
 /** One kind of finding, with its first occurrence. Properties that do not apply are empty or 0. */
 export interface ImportNote {
@@ -36,8 +38,10 @@ const PROBLEMS = {
   unclosed_quote: ({ rowNumber }) =>
     `A quotation mark in row ${rowNumber} is never closed. The file may be cut off.`,
   too_large: ({ value }) => `This file is too large. The limit is ${value}.`,
-  too_many_rows: () => `A collection holds at most ${MAX_ITEMS_PER_COLLECTION} items.`,
+  too_many_rows: () => `A collection holds at most ${formatCount(MAX_ITEMS_PER_COLLECTION)} items.`,
   too_many_columns: () => `A collection has at most ${MAX_FIELDS_PER_COLLECTION} fields.`,
+  too_many_containers: () =>
+    `An import creates at most ${formatCount(MAX_IMPORT_CONTAINERS)} containers.`,
   name_column_required: () => 'Choose the column that holds each item’s name.',
   ambiguous_date: (note) => `Does the day or the month come first in ${describeCell(note)}?`,
   ambiguous_number: (note) =>
@@ -48,7 +52,7 @@ const PROBLEMS = {
   invalid_address: (note) => `${describeCell(note)} is not a web address.`,
   value_too_long: (note) => `${describeCell(note)} is too long. Shorten it or skip the column.`,
   description_too_long: (note) =>
-    `${describeRows(note)}: a description has at most ${MAX_DESCRIPTION_LENGTH} characters.`,
+    `${describeRows(note)}: a description has at most ${formatCount(MAX_DESCRIPTION_LENGTH)} characters.`,
   too_many_tags: (note) => `${describeRows(note)}: an item has at most ${MAX_TAGS_PER_ITEM} tags.`,
   invalid_field: ({ column }) => `${column} needs a name of its own and a valid format.`,
   field_type_mismatch: ({ column }) =>

@@ -3,6 +3,7 @@
 export const MEGABYTE = 1024 * 1024;
 
 export const MAX_IMPORT_COLUMNS = 500;
+export const MAX_IMPORT_CONTAINERS = 200_000;
 export const MAX_HEADER_ROW_NUMBER = 30;
 export const MAX_WORKBOOK_EXPANDED_BYTES = 500 * MEGABYTE;
 

@@ -58,6 +58,7 @@ describe('the proposed target', () => {
 
 describe('the proposed field', () => {
   it.each([
+    ['Catalogue number of the first pressing in its home country', ['CL 1355'], 'string', ''],
     ['Year', ['1850', '1990'], 'number', ''],
     ['Price', ['€0.04', '€12.50'], 'number', '€0.00'],
     ['Diameter', ['21 mm', '23.5 mm'], 'number', '{v} mm'],

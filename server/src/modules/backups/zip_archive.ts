@@ -5,8 +5,7 @@ import { buffer } from 'node:stream/consumers';
 
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 
-import { formatMegabytes } from '../../domain/transfer_limits.ts';
-import { ImportError } from '../imports/notes.ts';
+import { createExpansionError } from '../imports/notes.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 const MAX_ENTRY_COUNT = 200_000;
@@ -39,9 +38,7 @@ export class ZipArchive {
       for await (const entry of zipFile.eachEntry()) {
         expandedBytes += entry.uncompressedSize;
         if (expandedBytes > maxExpandedBytes || zipFile.entryCount > MAX_ENTRY_COUNT) {
-          throw new ImportError('too_large', {
-            value: `${formatMegabytes(maxExpandedBytes)} unpacked`,
-          });
+          throw createExpansionError(maxExpandedBytes);
         }
         entriesByName.set(basename(entry.fileName), entry);
       }

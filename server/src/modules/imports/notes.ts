@@ -4,6 +4,7 @@ import {
   type ImportNoteCode,
 } from '../../domain/import_notes.ts';
 import { truncateText } from '../../domain/text.ts';
+import { formatMegabytes } from '../../domain/transfer_limits.ts';
 import { ApiError } from '../../http/api_error.ts';
 
 type NoteLocation = Partial<Omit<ImportNote, 'code'>>;
@@ -47,4 +48,8 @@ export class ImportError extends ApiError {
     super('import_refused', describeImportNote(note), { note });
     this.note = note;
   }
+}
+
+export function createExpansionError(maxBytes: number): ImportError {
+  return new ImportError('too_large', { value: `${formatMegabytes(maxBytes)} unpacked` });
 }

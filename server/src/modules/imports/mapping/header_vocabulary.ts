@@ -1,5 +1,7 @@
 /** What column headers mean. Each pattern matches the result of `foldHeader`. */
 
+const MAX_HEADER_LENGTH = 200;
+
 const ITEM_NOUN =
   '(item|product|card|object|book|game|movie|film|album|wine|coin|stamp|figure|article|artikel|produkt|vare)';
 const NAME_WORD =
@@ -81,12 +83,13 @@ export const LIST_PATTERNS = compilePatterns(
   '(year|vintage|released|jahr|annee)( ?published)?|(release|publication) year',
   'set( ?name)?|edition|series|format|platform',
   '(\\w+ )?(value|price|preis|pris|prix|precio|msrp)',
-  '(\\w+ )*(condition|grade)',
+  '.*(condition|grade)',
 );
 
 /** Lower-case words without accents or punctuation: `CollectionFolder` gives `collection folder`. */
 export function foldHeader(header: string): string {
   return header
+    .slice(0, MAX_HEADER_LENGTH)
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .normalize('NFKD')
     .replace(/(?<=\p{Script=Latin})\p{M}+/gu, '')

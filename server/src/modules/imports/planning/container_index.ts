@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getNextPosition } from '../../../domain/positions.ts';
+import { MAX_IMPORT_CONTAINERS } from '../../../domain/transfer_limits.ts';
 import { getSubtreeIds, indexById } from '../../../domain/tree.ts';
 import type { ContainerNode } from '../../backups/read_collection.ts';
+import { ImportError } from '../notes.ts';
 
 /** Resolves paths to containers, ignoring case, and records the containers that are missing. */
 export class ContainerIndex {
@@ -34,6 +36,8 @@ export class ContainerIndex {
   }
 
   private add(parentId: string, name: string): string {
+    if (this.newContainers.length === MAX_IMPORT_CONTAINERS)
+      throw new ImportError('too_many_containers');
     const position = getNextPosition(this.lastPositions.get(parentId) ?? null);
     const container = { id: randomUUID(), parentId, name, position };
     this.newContainers.push(container);

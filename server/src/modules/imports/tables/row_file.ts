@@ -1,8 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { appendFile } from 'node:fs/promises';
+import { MEGABYTE } from '../../../domain/transfer_limits.ts';
+import { createExpansionError } from '../notes.ts';
 
 /** A row file holds parsed rows between two steps. Each line is a JSON array of rows. */
 
+const MAX_ROW_FILE_LENGTH = 1024 * MEGABYTE;
 const NEWLINE = 0x0a;
 const READ_BYTES = 64 * 1024;
 
@@ -26,18 +29,27 @@ export async function* readBatches<Row>(filePath: string): AsyncGenerator<Row[]>
 /** Collects rows and appends them to a row file in batches. `flush` writes the last one. */
 export class RowFileWriter<Row> {
   private readonly filePath: string;
-  private readonly rows: Row[] = [];
+  private readonly serializedRows: string[] = [];
+  private batchLength = 0;
+  private fileLength = 0;
 
   constructor(filePath: string) {
     this.filePath = filePath;
   }
 
   async write(row: Row): Promise<void> {
-    this.rows.push(row);
-    if (this.rows.length >= BATCH_SIZE) await this.flush();
+    const text = JSON.stringify(row);
+    this.serializedRows.push(text);
+    this.batchLength += text.length;
+    if (this.serializedRows.length >= BATCH_SIZE || this.batchLength >= MEGABYTE)
+      await this.flush();
   }
 
   async flush(): Promise<void> {
-    await appendFile(this.filePath, `${JSON.stringify(this.rows.splice(0))}\n`);
+    this.fileLength += this.batchLength;
+    this.batchLength = 0;
+    // A small workbook can repeat one long shared string in millions of cells.
+    if (this.fileLength > MAX_ROW_FILE_LENGTH) throw createExpansionError(MAX_ROW_FILE_LENGTH);
+    await appendFile(this.filePath, `[${this.serializedRows.splice(0).join()}]\n`);
   }
 }

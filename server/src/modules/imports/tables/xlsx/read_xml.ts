@@ -1,5 +1,9 @@
 import { SaxesParser } from 'saxes';
 import type { ZipArchive } from '../../../backups/zip_archive.ts';
+import { ImportError } from '../../notes.ts';
+
+/** Far above the 32,767 characters that a cell holds. */
+const MAX_ELEMENT_LENGTH = 1_000_000;
 
 export type Attributes = Record<string, string | undefined>;
 
@@ -19,14 +23,18 @@ export async function* streamXml(
   if (!entry) return;
   const parser = new SaxesParser({ position: false });
   let text = '';
+  let elementLength = 0;
   parser.on('opentag', ({ name, attributes }) => {
     text = '';
+    elementLength = 0;
     handlers.onOpen?.(getLocalName(name), attributes);
   });
   parser.on('text', (part) => (text += part));
   parser.on('cdata', (part) => (text += part));
   parser.on('closetag', ({ name }) => handlers.onClose?.(getLocalName(name), text));
   for await (const chunk of entry.stream.setEncoding('utf8')) {
+    elementLength += (chunk as string).length;
+    if (elementLength > MAX_ELEMENT_LENGTH) throw new ImportError('damaged_workbook');
     parser.write(chunk as string);
     yield;
   }

@@ -1,7 +1,12 @@
 import { basename } from 'node:path';
 import ssf from 'ssf';
+import { MAX_IMPORT_BYTES } from '../../../../domain/limits.ts';
 import type { ZipArchive } from '../../../backups/zip_archive.ts';
+import { createExpansionError } from '../../notes.ts';
 import { readXml, RichText } from './read_xml.ts';
+
+/** The approximate bytes of memory that a string takes beside its text. */
+const STRING_OVERHEAD = 32;
 
 export interface Sheet {
   name: string;
@@ -47,11 +52,14 @@ export async function readWorkbook(archive: ZipArchive): Promise<Workbook> {
 
 async function readSharedStrings(archive: ZipArchive, entryName: string): Promise<string[]> {
   const strings: string[] = [];
+  let totalLength = 0;
   const richText = new RichText();
   await readXml(archive, entryName, {
     onOpen: (name) => richText.open(name),
     onClose(name, text) {
       richText.close(name, text);
+      totalLength += name === 't' ? text.length : STRING_OVERHEAD;
+      if (totalLength > MAX_IMPORT_BYTES) throw createExpansionError(MAX_IMPORT_BYTES);
       if (name === 'si') strings.push(richText.take());
     },
   });
