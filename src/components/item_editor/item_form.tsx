@@ -71,11 +71,16 @@ export function ItemForm(props: ItemFormProps): ReactElement {
     session.reset();
   }
 
+  /** Also closes the deleted item's own screen. */
+  function leaveDeletedItem(): void {
+    const isOpenedFromItem = navigation.getState().routes.at(-2)?.name === 'Item';
+    leave(() => navigation.pop(isOpenedFromItem ? 2 : 1));
+  }
+
   async function deleteAndLeave(storedItem: Item): Promise<void> {
     if (!(await deleteItem(storedItem))) return;
     await session.discardDraft(getDraft());
-    const isOpenedFromItem = navigation.getState().routes.at(-2)?.name === 'Item';
-    leave(() => navigation.pop(isOpenedFromItem ? 2 : 1));
+    leaveDeletedItem();
   }
 
   const header = (
@@ -88,7 +93,7 @@ export function ItemForm(props: ItemFormProps): ReactElement {
           size="compact"
           disabled={!canEdit}
           isLoading={isSaving}
-          onPress={() => saveItem(() => leave())}
+          onPress={() => saveItem(itemStatus === 'deleted' ? leaveDeletedItem : () => leave())}
         />
       }
     />
