@@ -31,6 +31,8 @@ export interface Schedule {
   steps: Step[];
   /** The fault of each request in turn. Requests after the last entry succeed. */
   faults: Fault[];
+  /** Rows per table in a page of the feed. Small pages let faults interrupt a pull. */
+  pageSize: number;
 }
 
 const FAULT_WEIGHTS: Record<Fault, number> = {
@@ -64,6 +66,7 @@ const stepArbitrary: fc.Arbitrary<Step> = fc.record({
 export const scheduleArbitrary: fc.Arbitrary<Schedule> = fc.record({
   steps: fc.array(stepArbitrary, { minLength: 8, maxLength: 32, size: 'max' }),
   faults: fc.array(chooseByWeight(FAULT_WEIGHTS), { maxLength: 60, size: 'max' }),
+  pageSize: fc.constantFrom(1, 2, 1000),
 });
 
 export function generateSchedule(seed: number): Schedule {

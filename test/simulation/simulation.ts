@@ -59,9 +59,10 @@ class Simulation {
     );
   }
 
-  async run({ steps, faults }: Schedule): Promise<void> {
+  async run({ steps, faults, pageSize }: Schedule): Promise<void> {
     const remainingFaults = [...faults];
     for (const { network } of this.devices) {
+      network.feedPageSize = pageSize;
       network.chooseFault = () => remainingFaults.shift() ?? 'none';
     }
     for (const [index, step] of steps.entries()) await this.runStep(step, index + 1);
@@ -82,6 +83,7 @@ class Simulation {
     const ownerRows = await readServerRows(this.ownerApi, collectionId);
     const outcomes = listOutcomes(devices);
     for (const device of devices) {
+      device.network.feedPageSize = undefined;
       const isMember = device.app.user.id === environment.member.user.id;
       const serverRows = isMember ? await readServerRows(device.app.api, collectionId) : ownerRows;
       await invariants.assertConvergence(device, collectionId, serverRows);

@@ -28,6 +28,10 @@ export interface Exchange {
 const DELAY_MS = 15;
 const httpAdapter = axios.getAdapter('http');
 
+export function isFeedRequest({ url = '' }: InternalAxiosRequestConfig): boolean {
+  return url.endsWith('/changes');
+}
+
 function createResponse(
   config: InternalAxiosRequestConfig,
   status: number,
@@ -40,10 +44,13 @@ function createResponse(
 /** An axios adapter in front of a real server, with a fault chosen for each request. */
 export class FaultyNetwork {
   chooseFault: (request: InternalAxiosRequestConfig) => Fault | Promise<Fault> = () => 'none';
+  /** Overrides the number of rows per table in a page of the feed. */
+  feedPageSize: number | undefined;
   readonly exchanges: Exchange[] = [];
   private readonly deliveries: Promise<unknown>[] = [];
 
   readonly adapter: AxiosAdapter = async (request) => {
+    if (isFeedRequest(request)) request.params = { ...request.params, limit: this.feedPageSize };
     const response = await this.transmit(request, await this.chooseFault(request));
     if (response && response.status < 300) return response;
     throw new AxiosError(`${request.url} failed.`, undefined, request, undefined, response);

@@ -4,6 +4,7 @@ import {
   buildItemCreation,
   buildItemUpdate,
 } from '../support/changes';
+import { isFeedRequest } from '../support/faulty_network';
 import { createSyncedPhones, setUpServer } from './sync_fixture';
 
 const getServer = setUpServer();
@@ -90,7 +91,7 @@ test('adds up the quantity deltas of two offline devices', async () => {
 test('keeps an acknowledged edit visible while the pull fails', async () => {
   const { phone, item } = await createSyncedPhones(getServer());
   await phone.submit({ kind: 'item.adjustQuantity', id: item.id, delta: 1 });
-  phone.network.failOnce('droppedRequest', ({ url }) => Boolean(url?.endsWith('/changes')));
+  phone.network.failOnce('droppedRequest', isFeedRequest);
 
   await phone.sync();
 

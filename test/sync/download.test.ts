@@ -1,5 +1,6 @@
 import { createEmailAddress } from '../support/api_account';
 import { buildFieldCreation, buildItemCreation, buildItemUpdate } from '../support/changes';
+import { isFeedRequest } from '../support/faulty_network';
 import { createSyncedPhones, Phone, setUpServer } from './sync_fixture';
 
 const getServer = setUpServer();
@@ -7,11 +8,9 @@ const getServer = setUpServer();
 /** Makes the feed send one item a page, and fails after `pageCount` pages. */
 function limitDownload({ network }: Phone, pageCount: number): void {
   let remainingCount = pageCount;
-  network.chooseFault = (request) => {
-    if (!request.url?.endsWith('/changes')) return 'none';
-    request.params = { ...request.params, limit: 1 };
-    return remainingCount-- > 0 ? 'none' : 'droppedRequest';
-  };
+  network.feedPageSize = 1;
+  network.chooseFault = (request) =>
+    isFeedRequest(request) && remainingCount-- <= 0 ? 'droppedRequest' : 'none';
 }
 
 describe('an interrupted download', () => {

@@ -13,6 +13,7 @@ import {
   buildItemUpdate,
 } from '../support/changes';
 import type { CollectionContent } from '../support/device_rows';
+import { isFeedRequest } from '../support/faulty_network';
 import { createDatabaseUrl, dropDatabase, queryDatabase } from '../support/postgres';
 import { createSyncedPhones, Phone, setUpServer, type SyncedPhones } from './sync_fixture';
 
@@ -100,7 +101,7 @@ beforeAll(async () => {
 
     const { phone, item } = acknowledgedChange;
     await phone.submit(adjustQuantity(item));
-    phone.network.failOnce('droppedRequest', ({ url }) => Boolean(url?.endsWith('/changes')));
+    phone.network.failOnce('droppedRequest', isFeedRequest);
     await phone.sync();
 
     const creation = buildCollectionCreation();

@@ -1,3 +1,4 @@
+import { isNewFieldMembersOnly, isUpdatedFieldMembersOnly } from '@domain/field_visibility';
 import { computeReorderedPositions, getNextPosition } from '@domain/positions';
 
 import type { ChangeOf, ChangeOrigin } from './change_origin';
@@ -59,10 +60,16 @@ export async function applyFieldChange(
         id: change.id,
         collectionId: rows.collectionId,
         position: getNextPosition(Math.max(0, ...fields.map((field) => field.position))),
-        isMembersOnly: false,
+        isMembersOnly: isNewFieldMembersOnly(
+          change.properties,
+          (await rows.getCollection())?.isPublic ?? false,
+        ),
       });
     case 'field.update':
-      return rows.fields.update(change.id, () => change.properties);
+      return rows.fields.update(change.id, (field) => ({
+        ...change.properties,
+        isMembersOnly: isUpdatedFieldMembersOnly(field, { ...field, ...change.properties }),
+      }));
     case 'field.reorder':
       for (const { id, position } of computeReorderedPositions(fields, change.id, change.afterId)) {
         await rows.fields.update(id, () => ({ position }));
