@@ -46,8 +46,10 @@ const PROBLEMS = {
   ambiguous_date: (note) => `Does the day or the month come first in ${describeCell(note)}?`,
   ambiguous_number: (note) =>
     `${describeCell(note)} can be read in two ways. Which style do this file’s numbers have?`,
-  invalid_number: (note) => `${describeCell(note)} is not a number. Import the column as text.`,
-  invalid_date: (note) => `${describeCell(note)} is not a date. Import the column as text.`,
+  invalid_number: (note) =>
+    `${describeCell(note)} is not a number. Make the column a new text field, or skip it.`,
+  invalid_date: (note) =>
+    `${describeCell(note)} is not a date. Make the column a new text field, or skip it.`,
   invalid_quantity: (note) => `${describeCell(note)} is not a whole quantity.`,
   invalid_address: (note) => `${describeCell(note)} is not a web address.`,
   value_too_long: (note) => `${describeCell(note)} is too long. Shorten it or skip the column.`,

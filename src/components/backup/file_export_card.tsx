@@ -17,7 +17,7 @@ const FORMATS = [
     format: 'zip',
     icon: 'folder-zip-outline',
     title: 'Complete archive',
-    subtitle: 'Everything, with photos. Vitrine can restore it.',
+    subtitle: 'A full backup, with photos.',
   },
   {
     format: 'csv',

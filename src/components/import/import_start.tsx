@@ -49,7 +49,7 @@ export function ImportStart({ collectionId, upload }: ImportStartProps): ReactEl
       {upload.error && (
         <Notice
           tone="warning"
-          title="This file can’t be imported"
+          title="Nothing was imported"
           message={describeTransferError(upload.error)}
         />
       )}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { photos } from '../../database/schema/index.ts';
+import { isNewFieldMembersOnly } from '../../domain/field_visibility.ts';
 import { applyItemPatch } from '../../domain/item_edits.ts';
 import { MAX_FIELDS_PER_COLLECTION } from '../../domain/limits.ts';
 import type { Field } from '../../domain/model.ts';
@@ -36,10 +37,9 @@ export async function applyPlan(
   ]);
   const isLiveContainer = (id: string | null | undefined): boolean => !id || containerIds.has(id);
   assertUnchanged(plan.newContainers.every(({ parentId }) => isLiveContainer(parentId)));
-  // Nothing that a file adds, such as a purchase price, is published without the owner's review.
   const newFields = plan.newFields.map((field) => ({
     ...field,
-    isMembersOnly: collection.isPublic,
+    isMembersOnly: isNewFieldMembersOnly(field, collection.isPublic),
   }));
   await insertStructure(write, newFields, plan.newContainers);
 
