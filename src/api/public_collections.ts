@@ -7,6 +7,9 @@ export type Publication = RequestBody<'put', '/collections/{id}/publication'>;
 export type CollectionReport = RequestBody<'post', '/collections/{id}/reports'>;
 export type HiddenOwner = ResponseBody<'get', '/me/hidden-owners'>['owners'][number];
 
+/** Changing a searchable field's visibility rewrites the search text of every item. */
+const PUBLICATION_TIMEOUT_MS = 180_000;
+
 export function listPublicCollections(
   api: ApiClient,
   query: { query: string; scope: 'all' | 'watched'; cursor?: string },
@@ -16,7 +19,11 @@ export function listPublicCollections(
 }
 
 export async function setPublication(api: ApiClient, id: string, body: Publication): Promise<void> {
-  await api.request('put', '/collections/{id}/publication', { path: { id }, body });
+  await api.request('put', '/collections/{id}/publication', {
+    path: { id },
+    body,
+    timeoutMs: PUBLICATION_TIMEOUT_MS,
+  });
 }
 
 export async function reportCollection(
