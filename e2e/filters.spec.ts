@@ -2,6 +2,7 @@ import type { ApiAccount } from '../test/support/api_account';
 import {
   chooseSegment,
   createItems,
+  expectItemOrder,
   getChip,
   getInput,
   getItemNames,
@@ -72,7 +73,7 @@ test('removes a tag condition with its chip', async ({ account, openDevice }) =>
 
   await device.tap('Remove gold');
 
-  await expect(getItemNames(device)).toHaveText(['Ducat', 'Franc', 'Thaler']);
+  await expectItemOrder(device, ['Ducat', 'Franc', 'Thaler']);
 });
 
 test('filters a search by the text of a field', async ({ account, openDevice }) => {

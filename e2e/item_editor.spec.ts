@@ -2,9 +2,9 @@ import type { Collection, Field } from '@domain/model';
 
 import type { ApiAccount } from '../test/support/api_account';
 import {
+  expectItemOrder,
   expectServerItems,
   getInput,
-  getItemNames,
   getItemRow,
   openItemEditor,
   openNewItemEditor,
@@ -168,7 +168,7 @@ test('starts a blank item after "Save and add another"', async ({ account, openD
   await getInput(device, 'Name').fill('10 Francs');
   await device.tap('Save');
 
-  await expect(getItemNames(device)).toHaveText(['5 Francs', '10 Francs']);
+  await expectItemOrder(device, ['5 Francs', '10 Francs']);
 });
 
 test('asks before leaving an edited form', async ({ account, openDevice }) => {

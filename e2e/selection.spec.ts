@@ -5,6 +5,7 @@ import {
   chooseFromMenu,
   chooseSegment,
   createItems,
+  expectItemOrder,
   expectServerItems,
   getInput,
   getItemNames,
@@ -107,7 +108,7 @@ test('deletes all items of a container, and undoes it', async ({ account, openDe
   await expect(device.getText('Nothing here yet')).toBeVisible();
   await device.tap('Undo');
 
-  await expect(getItemNames(device)).toHaveText(['Ducat', 'Franc', 'Thaler']);
+  await expectItemOrder(device, ['Ducat', 'Franc', 'Thaler']);
 });
 
 test('selects only the matches of a search', async ({ account, openDevice }) => {

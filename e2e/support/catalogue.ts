@@ -11,6 +11,18 @@ export function getItemNames({ page }: Device): Locator {
   return page.getByTestId('item-name').filter({ visible: true });
 }
 
+/** Compares by position on screen, since a recycling list does not keep its elements in order. */
+export async function expectItemOrder(device: Device, expected: string[]): Promise<void> {
+  const readNames = (): Promise<(string | null)[]> =>
+    getItemNames(device).evaluateAll((elements) =>
+      elements
+        .map((element) => ({ name: element.textContent, box: element.getBoundingClientRect() }))
+        .sort((first, second) => first.box.y - second.box.y || first.box.x - second.box.x)
+        .map(({ name }) => name),
+    );
+  await expect.poll(readNames).toEqual(expected);
+}
+
 export function getContainerNames({ page }: Device): Locator {
   return page.getByTestId('container-name').filter({ visible: true });
 }

@@ -28,7 +28,7 @@ export function getDraftKey(params: RootStackParams['ItemEditor']): string {
   return `item:new:${collectionId}:${prefill?.barcode ?? prefill?.name ?? ''}`;
 }
 
-export function pickItemContent(item: ItemContent): ItemContent {
+function pickItemContent(item: ItemContent): ItemContent {
   const { containerId, name, description, qtyHeld, qtyWanted, barcode, fieldValues, tags } = item;
   return { containerId, name, description, qtyHeld, qtyWanted, barcode, fieldValues, tags };
 }

@@ -21,7 +21,7 @@ import type { Item } from '@domain/model';
 import { hasPermission } from '@domain/roles';
 
 import { EditorNotices } from './editor_notices';
-import { getItemStatus, rebaseDraft } from './item_draft';
+import { getItemStatus } from './item_draft';
 import { ItemInputs } from './item_inputs';
 import type { EditorSession } from './use_editor_session';
 import { useItemForm } from './use_item_form';
@@ -109,7 +109,7 @@ export function ItemForm(props: ItemFormProps): ReactElement {
         itemStatus={itemStatus}
         rejectionMessage={rejectionMessage}
         isRestoredDraft={session.isRestored}
-        onLoadChanges={() => item && session.replaceDraft(rebaseDraft(getDraft(), item, context))}
+        onLoadChanges={() => session.loadLatestVersion(getDraft(), context)}
         onDiscardDraft={discardRestoredDraft}
       />
       <Controller

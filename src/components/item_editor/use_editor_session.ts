@@ -14,7 +14,9 @@ import {
   createNewItemDraft,
   getDraftKey,
   getItemStatus,
+  hasEdits,
   type ItemDraft,
+  rebaseDraft,
 } from './item_draft';
 import type { FormContext } from './item_form_values';
 
@@ -34,7 +36,8 @@ export interface EditorSession {
   /** Rejects if nothing was saved. */
   submitDraft: (draft: ItemDraft, context: FormContext) => Promise<void>;
   discardDraft: (draft: ItemDraft) => Promise<void>;
-  replaceDraft: (draft: ItemDraft) => void;
+  /** Starts again from the stored item, with the edits of `draft` entered. */
+  loadLatestVersion: (draft: ItemDraft, context: FormContext) => void;
   /** Starts again as if no draft had been stored. */
   reset: () => void;
   startNextItem: (containerId: string) => void;
@@ -69,9 +72,13 @@ export function useEditorSession(sources: EditorSources): EditorSession {
     setStart(({ formKey }) => ({ formKey: formKey + 1, initialDraft, isRestored: false }));
   }
 
+  function storeDraft(draft: ItemDraft | null): void {
+    void (draft ? storedDraft.saveDraft(draft) : storedDraft.clearDraft());
+  }
+
   return {
     ...start,
-    storeDraft: (draft) => void (draft ? storedDraft.saveDraft(draft) : storedDraft.clearDraft()),
+    storeDraft,
 
     async submitDraft(draft, context) {
       const isDeleted = getItemStatus(draft, item, context) === 'deleted';
@@ -91,9 +98,11 @@ export function useEditorSession(sources: EditorSources): EditorSession {
       await discardPhotoEdits(photoEdits);
     },
 
-    replaceDraft(draft) {
-      void storedDraft.saveDraft(draft);
-      restartForm(draft);
+    loadLatestVersion(draft, context) {
+      if (!item) return;
+      const rebasedDraft = rebaseDraft(draft, item, context);
+      storeDraft(hasEdits(rebasedDraft, context) ? rebasedDraft : null);
+      restartForm(rebasedDraft);
     },
 
     reset: () => restartForm(createDraft()),
