@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { describeError } from '@/api/error_messages';
@@ -29,6 +30,7 @@ export function StateScreen({ children }: { children: ReactNode }): ReactElement
 
 /** Renders a screen of a collection, or the reason why the collection cannot be shown. */
 export function CollectionLoader({ collectionId, children }: CollectionLoaderProps): ReactElement {
+  const navigation = useNavigation();
   const { status, retry } = useOpenCollection(collectionId);
   const collectionQuery = useCollection(collectionId);
   const fieldsQuery = useFields(collectionId);
@@ -55,7 +57,12 @@ export function CollectionLoader({ collectionId, children }: CollectionLoaderPro
       <EmptyState
         illustration="lock"
         title="Collection not available"
-        message="It was deleted, or it is not shared with you."
+        message="It was deleted, or is not shared with you."
+        action={{
+          label: 'Go to my collections',
+          variant: 'secondary',
+          onPress: () => navigation.dispatch(StackActions.popTo('Home')),
+        }}
       />
     );
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/components/items/use_is_narrow_layout';
 import { Card } from '@/components/ui/card';
 import { CollectionGlyph } from '@/components/ui/collection_glyph';
 import { Text } from '@/components/ui/text';
@@ -8,9 +9,6 @@ import type { ChildContainer } from '@/database/queries/containers';
 import { useFormatters } from '@/hooks/use_formatters';
 import { spacing } from '@/theme/tokens';
 import type { CollectionColor } from '@domain/model';
-
-/** Below this window width the icon shrinks, which leaves room for the name. */
-const NARROW_WINDOW_WIDTH = 360;
 
 interface ContainerCardProps {
   container: ChildContainer;
@@ -21,7 +19,7 @@ interface ContainerCardProps {
 
 export function ContainerCard({ container, color, ...handlers }: ContainerCardProps): ReactElement {
   const { formatCount } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const countText = formatCount(container.itemCount, 'item');
 
   return (
@@ -29,13 +27,15 @@ export function ContainerCard({ container, color, ...handlers }: ContainerCardPr
       {...handlers}
       testID="container-card"
       accessibilityLabel={`${container.name}, ${countText}`}
-      style={styles.card}
+      style={[styles.card, isNarrow && styles.narrowCard]}
     >
-      <CollectionGlyph
-        color={color}
-        iconName={container.childCount > 0 ? 'folder-multiple-outline' : 'folder-outline'}
-        size={isNarrow ? 28 : 40}
-      />
+      {!isNarrow && (
+        <CollectionGlyph
+          color={color}
+          iconName={container.childCount > 0 ? 'folder-multiple-outline' : 'folder-outline'}
+          size={40}
+        />
+      )}
       <View style={styles.labels}>
         <Text variant="rowTitle" numberOfLines={2} style={styles.name} testID="container-name">
           {container.name}
@@ -50,6 +50,7 @@ export function ContainerCard({ container, color, ...handlers }: ContainerCardPr
 
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10 },
+  narrowCard: { paddingHorizontal: spacing.md },
   labels: { flex: 1, gap: spacing.xs / 2 },
   name: { fontSize: 15, lineHeight: 19 },
 });

@@ -13,6 +13,7 @@ import type { ItemViewProps } from './item_view_props';
 import { ListValuesLine } from './list_values_line';
 import { QuantityBadge } from './quantity_badge';
 import { SelectionMark } from './selection_mark';
+import { useIsNarrowLayout } from './use_is_narrow_layout';
 
 const THUMBNAIL_SIZE = 56;
 
@@ -42,6 +43,12 @@ export function ItemRow({
   const styles = useStyles();
   const isSelecting = isSelected !== undefined;
   const hasBadge = getShortfall(item) > 0 || (!isQuantityInline && item.qtyHeld !== 1);
+  const isNarrow = useIsNarrowLayout();
+  const badge = hasBadge && (
+    <View style={isNarrow && styles.stackedBadge}>
+      <QuantityBadge item={item} />
+    </View>
+  );
 
   return (
     <View style={styles.row} testID="item-row">
@@ -60,12 +67,9 @@ export function ItemRow({
           </Text>
           <ListValuesLine item={item} fields={fields} queryWords={queryWords} />
           {children}
+          {isNarrow && badge}
         </View>
-        {hasBadge && (
-          <View>
-            <QuantityBadge item={item} />
-          </View>
-        )}
+        {!isNarrow && badge}
       </Touchable>
       {trailing}
     </View>
@@ -88,5 +92,6 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: 2 },
   lines: { flex: 1, gap: 1 },
 }));

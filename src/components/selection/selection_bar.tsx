@@ -5,12 +5,13 @@ import { useStore } from 'zustand';
 import type { CollectionProps } from '@/components/containers/collection_loader';
 import { ContainerPicker } from '@/components/containers/container_picker';
 import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress_bar';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { SelectionStore } from '@/hooks/selection_store';
 import type { IconName } from '@/theme/icons';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { BulkFieldForm } from './bulk_field_form';
 import { BulkTagForm } from './bulk_tag_form';
@@ -48,13 +49,19 @@ export function SelectionBar({
   containerId,
 }: SelectionBarProps): ReactElement {
   const bulkEdit = useBulkEdit(collection.id, selection);
-  const disabled = useStore(selection, ({ itemIds }) => itemIds.size === 0);
+  const isEmpty = useStore(selection, ({ itemIds }) => itemIds.size === 0);
   const [openSheet, setOpenSheet] = useState<'move' | 'tag' | 'field' | null>(null);
   const onClose = (): void => setOpenSheet(null);
-  const { countText, applyAction } = bulkEdit;
+  const { countText, applyAction, isSaving } = bulkEdit;
+  const disabled = isEmpty || isSaving;
 
   return (
     <View style={styles.bar}>
+      {isSaving && (
+        <View style={styles.progress}>
+          <ProgressBar label={`Changing ${countText}`} />
+        </View>
+      )}
       <BarButton
         label="Move"
         icon="folder-move-outline"
@@ -107,5 +114,6 @@ export function SelectionBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
+  progress: { position: 'absolute', top: -spacing.md, left: 0, right: 0 },
   button: { flex: 1, alignItems: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
 });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useChangeActions } from '@/components/items/use_change_actions';
@@ -11,6 +12,7 @@ import type { BulkAction } from '@domain/model';
 export interface BulkEdit {
   /** The size of the selection, as in "3 items". */
   countText: string;
+  isSaving: boolean;
   applyAction: (action: BulkAction, successMessage: string) => Promise<void>;
   deleteItems: () => Promise<void>;
 }
@@ -21,6 +23,13 @@ export function useBulkEdit(collectionId: string, selection: SelectionStore): Bu
   const { formatCount } = useFormatters();
   const { itemIds, exit } = useStore(selection);
   const countText = formatCount(itemIds.size, 'item');
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function finishSave(isSaved: Promise<boolean>): Promise<void> {
+    setIsSaving(true);
+    if (await isSaved) exit();
+    else setIsSaving(false);
+  }
 
   function createChange(action: BulkAction): Change {
     return { kind: 'items.edit', itemIds: Array.from(itemIds), action };
@@ -28,9 +37,9 @@ export function useBulkEdit(collectionId: string, selection: SelectionStore): Bu
 
   return {
     countText,
-    async applyAction(action, successMessage) {
-      if (await saveChange(createChange(action), successMessage)) exit();
-    },
+    isSaving,
+    applyAction: (action, successMessage) =>
+      finishSave(saveChange(createChange(action), successMessage)),
     async deleteItems() {
       const isConfirmed = await confirm({
         title: `Delete ${countText}?`,
@@ -39,11 +48,12 @@ export function useBulkEdit(collectionId: string, selection: SelectionStore): Bu
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      const isDeleted = await deleteWithUndo(
-        (deletionId) => createChange({ type: 'delete', deletionId }),
-        `Deleted ${countText}`,
+      await finishSave(
+        deleteWithUndo(
+          (deletionId) => createChange({ type: 'delete', deletionId }),
+          `Deleted ${countText}`,
+        ),
       );
-      if (isDeleted) exit();
     },
   };
 }
