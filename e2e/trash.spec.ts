@@ -32,6 +32,6 @@ test('shows a deletion from another device at once', async ({ account, openDevic
   await deleteItem(account, rooster);
 
   await expect(device.page.getByTestId('trash-row')).toContainText(
-    /20 Francs Rooster.*From France.*30 days left/,
+    /20 Francs Rooster.*From France.*30\sdays\sleft/,
   );
 });

@@ -8,7 +8,7 @@ import { QueryState } from '@/components/ui/query_state';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search_field';
 import type { CollectionMatches } from '@/database/queries/global_search';
-import { useGlobalSearch } from '@/hooks/use_global_search';
+import { useGlobalSearch, useHasIncompleteCollections } from '@/hooks/use_global_search';
 import type { ScreenProps } from '@/navigation/screen_props';
 import { parseBarcode } from '@domain/barcodes';
 import { MAX_SEARCH_QUERY_LENGTH } from '@domain/limits';
@@ -21,6 +21,7 @@ export function GlobalSearchScreen({
   const [typedText, setTypedText] = useState('');
   const text = scannedBarcode ?? typedText;
   const query = useGlobalSearch(text);
+  const isDownloading = useHasIncompleteCollections();
   const scanAction = {
     label: 'Scan a barcode',
     icon: 'barcode-scan',
@@ -34,6 +35,15 @@ export function GlobalSearchScreen({
 
   function renderResults(results: CollectionMatches[]): ReactElement {
     if (results.length > 0) return <GlobalResults text={text} results={results} />;
+    if (isDownloading) {
+      return (
+        <EmptyState
+          illustration="clock"
+          title="No match so far"
+          message="Your collections are still downloading to this phone."
+        />
+      );
+    }
     return (
       <EmptyState
         illustration="search"

@@ -32,11 +32,10 @@ function listRows(matches: CollectionMatches): ResultRow[] {
 interface GlobalResultsProps {
   text: string;
   results: CollectionMatches[];
-  header?: ReactElement;
 }
 
 /** The matching items, under one heading for each collection. */
-export function GlobalResults({ text, results, header }: GlobalResultsProps): ReactElement {
+export function GlobalResults({ text, results }: GlobalResultsProps): ReactElement {
   const navigation = useNavigation();
   const { formatCount } = useFormatters();
   const listPadding = useListPadding();
@@ -87,7 +86,6 @@ export function GlobalResults({ text, results, header }: GlobalResultsProps): Re
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/ui/notice';
 import { SummaryStrip } from '@/components/ui/summary_strip';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/hooks/use_formatters';
+import { useDownloadProgress } from '@/hooks/use_sync_status';
 
 import type { LoadedScope } from './scope_loader';
 
@@ -12,6 +14,7 @@ export function ScopeSummary({
   container,
 }: Pick<LoadedScope, 'name' | 'container'>): ReactElement {
   const { formatNumber } = useFormatters();
+  const isDownloading = useDownloadProgress(container.collectionId) !== null;
   const counts = [
     { count: container.itemCount, noun: 'item' },
     { count: container.pieceCount, noun: 'piece' },
@@ -28,6 +31,12 @@ export function ScopeSummary({
           label: count === 1 ? noun : `${noun}s`,
         }))}
       />
+      {isDownloading && (
+        <Notice
+          tone="warning"
+          message="This collection is still downloading, so some items are missing."
+        />
+      )}
     </>
   );
 }

@@ -28,6 +28,7 @@ export function TrashRow({ entry, collection, onRestore }: TrashRowProps): React
   const { containerName, containerCount, itemCount, sampleItem, remainingDays } = entry;
   const itemCountText = formatCount(itemCount, 'item');
   const origin = `From ${formatPath(entry.path, collection.name)}`;
+  const remainingText = `${formatCount(remainingDays, 'day')} left`.replace(/ /g, '\u00a0');
 
   let title = sampleItem?.name ?? itemCountText;
   let detail = origin;
@@ -58,7 +59,7 @@ export function TrashRow({ entry, collection, onRestore }: TrashRowProps): React
           variant="caption"
           color={remainingDays <= EXPIRY_WARNING_DAYS ? 'error' : 'textSecondary'}
         >
-          {`Deleted ${formatRelativeTime(entry.deletedAt)} · ${formatCount(remainingDays, 'day')} left`}
+          {`Deleted ${formatRelativeTime(entry.deletedAt)} · ${remainingText}`}
         </Text>
       </View>
       {onRestore && (
