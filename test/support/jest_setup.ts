@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,6 +17,9 @@ jest.mock(
 );
 
 setUpTests();
+
+// React Native loads its modules lazily, so a first render can outlast the default of one second.
+configure({ asyncUtilTimeout: 20_000 });
 
 // The query cache's five-minute collection timers would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -1,31 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty_state';
+import { useIsShortWindow } from '@/components/ui/use_is_short_window';
 import { TEMPLATES } from '@/templates/templates';
 import { COLLECTION_ICON_NAMES } from '@/theme/icons';
+import { spacing } from '@/theme/tokens';
 
 export function FirstCollectionState(): ReactElement {
   const navigation = useNavigation();
+  // On a short screen, wrapped chips would push the primary button out of view.
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
       title="Create your first collection"
       message="Start from a template, or design your own."
     >
-      <ChipRow style={styles.templates}>
-        {TEMPLATES.map(({ id, name, icon }) => (
-          <Chip
-            key={id}
-            label={name}
-            accessibilityLabel={`Start from the ${name} template`}
-            icon={COLLECTION_ICON_NAMES[icon]}
-            onPress={() => navigation.navigate('CollectionEditor', { templateId: id })}
-          />
-        ))}
-      </ChipRow>
+      <View style={isShortWindow && styles.edgeToEdge}>
+        <ChipRow isScrollable={isShortWindow} style={!isShortWindow && styles.templates}>
+          {TEMPLATES.map(({ id, name, icon }) => (
+            <Chip
+              key={id}
+              label={name}
+              accessibilityLabel={`Start from the ${name} template`}
+              icon={COLLECTION_ICON_NAMES[icon]}
+              onPress={() => navigation.navigate('CollectionEditor', { templateId: id })}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <Button
         label="New collection"
         icon="plus"
@@ -47,4 +53,7 @@ export function FirstCollectionState(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ templates: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  templates: { justifyContent: 'center' },
+  edgeToEdge: { marginHorizontal: -spacing.lg },
+});

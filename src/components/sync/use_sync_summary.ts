@@ -1,4 +1,5 @@
 import { useFormatters } from '@/hooks/use_formatters';
+import { usePhotoStore } from '@/hooks/photo_store';
 import { useSyncStatus } from '@/hooks/use_sync_status';
 import type { ColorName } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
@@ -15,6 +16,18 @@ export function useSyncSummary(): SyncSummary {
   const { state, queuedCount, problemCount, errorMessage } = useSyncStatus();
   const { formatCount, formatNumber } = useFormatters();
   const queuedChanges = formatCount(queuedCount, 'change');
+
+  const unsentPhotos = usePhotoStore((photoState) => photoState.unsentPhotos);
+
+  if (state === 'synced' && unsentPhotos.length > 0) {
+    const hasFailure = unsentPhotos.some((photo) => photo.errorCode);
+    return {
+      icon: hasFailure ? 'cloud-alert-outline' : 'cloud-upload-outline',
+      color: hasFailure ? 'error' : 'textSecondary',
+      label: hasFailure ? 'Needs attention' : 'Uploading',
+      sentence: `${formatCount(unsentPhotos.length, 'photo is', 'photos are')} not uploaded yet.`,
+    };
+  }
 
   switch (state) {
     case 'synced':

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { Button, type ButtonProps } from './button';
 import { Illustration, type IllustrationName } from './illustration';
 import { Text } from './text';
-
-const SHORT_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './use_is_short_window';
 
 interface EmptyStateProps {
   illustration?: IllustrationName;
@@ -25,7 +24,7 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.state}>
       <View style={styles.explanation}>
