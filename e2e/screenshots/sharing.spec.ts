@@ -79,8 +79,8 @@ test('public collections', async ({ account, openDevice }) => {
   await device.tap('More');
   await captureScreen(device, 'public_menu');
   await tapInSheet(device, 'Report abuse');
-  await tapInSheet(device, 'Spam or a scam');
   await captureScreen(device, 'public_report');
+  await tapInSheet(device, 'Spam or a scam');
   await device.tap('Send report');
   await chooseFromMenu(device, 'Hide this collector');
   await captureScreen(device, 'public_hide_owner');

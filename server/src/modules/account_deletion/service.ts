@@ -51,10 +51,12 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     // The lock keeps another device from creating a collection that the loop would miss.
     const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
     if (!user) return;
+    // Members' devices ignore a hint whose revision they already have.
     const ownedCollections = await transaction
-      .select({ id: collections.id })
-      .from(collections)
-      .where(eq(collections.ownerId, userId));
+      .update(collections)
+      .set({ revision: sql`${collections.revision} + 1` })
+      .where(eq(collections.ownerId, userId))
+      .returning({ id: collections.id });
     for (const { id } of ownedCollections) await removeCollection(context, transaction, id);
 
     await transaction.delete(invites).where(eq(invites.email, user.email));
