@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LoadedScope } from '@/components/scope/scope_loader';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress_bar';
+import { Text } from '@/components/ui/text';
 import type { ReportOptions } from '@/printing/report_sheet';
 import { spacing } from '@/theme/tokens';
 
@@ -20,7 +21,10 @@ export function ReportActions({
   if (progress !== null) {
     return (
       <View style={styles.row}>
-        <View style={styles.grow}>
+        <View style={styles.progress}>
+          <Text variant="caption" color="textSecondary">
+            Preparing the report…
+          </Text>
           <ProgressBar label="Preparing the report" progress={progress} />
         </View>
         <Button variant="secondary" label="Cancel" onPress={cancel} />
@@ -48,4 +52,5 @@ export function ReportActions({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   grow: { flex: 1 },
+  progress: { flex: 1, gap: spacing.sm },
 });

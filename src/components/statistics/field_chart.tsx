@@ -73,7 +73,9 @@ function ValueBars({
 
 export function FieldChart({ fields, ...chartProps }: ChartProps & { fields: Field[] }): ReactNode {
   const [selectedId, setSelectedId] = useState<string>();
-  const field = fields.find(({ id }) => id === selectedId) ?? fields[0];
+  // A string field is often a catalogue number, whose values are all different.
+  const defaultField = fields.find(({ type }) => type !== 'string') ?? fields[0];
+  const field = fields.find(({ id }) => id === selectedId) ?? defaultField;
   if (!field) return null;
   return (
     <StatisticsSection title={`By ${field.label}`}>
