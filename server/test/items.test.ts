@@ -95,6 +95,15 @@ describe('creating an item', () => {
     await expect(createItem(owner, id, properties)).rejects.toThrow('invalid_request');
   });
 
+  test('refuses a huge list by its length alone', async () => {
+    const { owner, id } = await createOwnedCollection(server);
+    const tags = Array(3_000_000).fill(0);
+
+    await expect(createItem(owner, id, { tags })).rejects.toThrow(
+      'tags: Must have at most 1000 entries',
+    );
+  });
+
   test('refuses a container of another collection', async () => {
     const { owner, id } = await createOwnedCollection(server);
     const other = await createCollection(owner);

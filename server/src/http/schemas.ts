@@ -33,3 +33,16 @@ export const errorSchema = z
     details: z.record(z.string(), z.unknown()).optional(),
   })
   .meta({ id: 'Error' });
+
+/**
+ * Refuses an array or a record of more than `maxCount` entries without examining them. Zod's own
+ * `max` first collects an issue for every invalid entry, of which one body can hold millions.
+ */
+export function limitEntries<Schema extends z.ZodType>(schema: Schema, maxCount = 1000) {
+  return z.preprocess((value: z.input<Schema>, context) => {
+    const { length } =
+      Array.isArray(value) || typeof value === 'string' ? value : Object.keys(value ?? {});
+    if (length > maxCount) context.addIssue(`Must have at most ${maxCount} entries`);
+    return value;
+  }, schema);
+}

@@ -61,8 +61,8 @@ export const items = pgTable(
 );
 
 /**
- * Neither this table nor `item_tags` has a foreign key to `items`, whose checks would take a quarter
- * of an import's time. Their rows go with their field or tag, or through `deleteItems`.
+ * Neither this table nor `item_tags` has a foreign key to `items`, whose checks would slow
+ * an import down. Their rows go with their field or tag, or through `deleteItems`.
  */
 export const fieldValues = pgTable(
   'field_values',

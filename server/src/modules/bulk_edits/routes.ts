@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { App } from '../../area.ts';
 import type { Context } from '../../context.ts';
 import { MAX_ITEMS_PER_COLLECTION } from '../../domain/limits.ts';
-import { idParamsSchema, idSchema, textSchema } from '../../http/schemas.ts';
+import { idParamsSchema, idSchema, limitEntries, textSchema } from '../../http/schemas.ts';
 import { fieldValueSchema } from '../items/schemas.ts';
 import { writeSchema } from '../sync/schemas.ts';
 import { runRouteWrite } from '../sync/write_route.ts';
@@ -12,11 +12,14 @@ import { applyBulkEdit } from './service.ts';
 const BODY_LIMIT_BYTES = MAX_ITEMS_PER_COLLECTION * 100;
 
 const bulkEditSchema = z.object({
-  items: z.array(z.object({ id: idSchema, version: z.int() })).max(MAX_ITEMS_PER_COLLECTION),
+  items: limitEntries(
+    z.array(z.object({ id: idSchema, version: z.int() })),
+    MAX_ITEMS_PER_COLLECTION,
+  ),
   action: z.discriminatedUnion('type', [
     z.object({ type: z.literal('move'), containerId: idSchema }),
-    z.object({ type: z.literal('addTags'), tags: z.array(z.string()) }),
-    z.object({ type: z.literal('removeTags'), tags: z.array(textSchema).max(1000) }),
+    z.object({ type: z.literal('addTags'), tags: limitEntries(z.array(z.string())) }),
+    z.object({ type: z.literal('removeTags'), tags: limitEntries(z.array(textSchema)) }),
     z.object({
       type: z.literal('setField'),
       fieldId: idSchema,

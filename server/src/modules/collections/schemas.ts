@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { type Collection, COLLECTION_COLORS, COLLECTION_ICONS, ROLES } from '../../domain/model.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { idSchema, limitEntries } from '../../http/schemas.ts';
 
 const propertiesSchema = z.object({
   name: z.string(),
   description: z.string(),
-  levelLabels: z.array(z.string()),
+  levelLabels: limitEntries(z.array(z.string())),
   color: z.enum(COLLECTION_COLORS),
   icon: z.enum(COLLECTION_ICONS),
 });
@@ -15,6 +15,7 @@ export const roleSchema = z.enum(ROLES);
 export const collectionSchema = propertiesSchema
   .extend({
     id: z.string(),
+    levelLabels: z.array(z.string()),
     ownerId: z.string(),
     ownerName: z.string(),
     isPublic: z.boolean(),

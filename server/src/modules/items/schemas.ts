@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { MAX_ITEMS_PER_COLLECTION, MAX_QUANTITY, MAX_SEARCH_RESULTS } from '../../domain/limits.ts';
 import type { Item, ItemSort } from '../../domain/model.ts';
-import { idSchema } from '../../http/schemas.ts';
+import { idSchema, limitEntries } from '../../http/schemas.ts';
 
 export const photoSchema = z
   .object({
@@ -52,8 +52,8 @@ const contentSchema = z
     qtyHeld: z.number(),
     qtyWanted: z.number(),
     barcode: z.string().nullable(),
-    fieldValues: z.record(idSchema, fieldValueSchema.nullable()),
-    tags: z.array(z.string()),
+    fieldValues: limitEntries(z.record(idSchema, fieldValueSchema.nullable())),
+    tags: limitEntries(z.array(z.string())),
   })
   .partial();
 

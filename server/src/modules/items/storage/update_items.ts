@@ -48,7 +48,8 @@ const updateItemRows = defineStatement((executor) =>
         "updatedAt" timestamptz, "updatedBy" uuid,
         "nameSortKey" text, "searchText" text, "publicSearchText" text)`,
     )
-    .where(sql`${items.id} = item.id`)
+    // The planner assumes 100 rows from the JSON, and without the ids it scans a small table.
+    .where(sql`${items.id} = item.id and ${items.id} = any(${sql.placeholder('ids')}::uuid[])`)
     .prepare('update_items'),
 );
 
@@ -95,6 +96,7 @@ async function updateBatch(write: Write, fields: Field[], batch: ItemUpdate[]): 
     rows: JSON.stringify(
       updatedItems.map((item) => ({ ...item, ...getDerivedColumns(item, fields) })),
     ),
+    ids: updatedItems.map(({ id }) => id),
     revision: write.revision,
     sessionId: write.sessionId,
   });
