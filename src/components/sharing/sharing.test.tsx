@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, userEvent, screen } from '@testing-library/react-native';
 
 import type { Role } from '@domain/model';
 
@@ -25,7 +25,7 @@ async function startApp(role: Role | null, linkPath = `/c/${collectionId}`): Pro
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it.each<[Role | null, string[]]>([
@@ -73,7 +73,7 @@ it('opens the collection itself when a non-member taps a notification', async ()
 it('invalidates the push token at an offline sign-out', async () => {
   const { push } = await startApp('OWNER', '/');
   await push.register();
-  await fireEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
+  await userEvent.press(await screen.findByRole('tab', { name: /Settings/ }));
 
   await pressButton(/Sign out/);
   await screen.findByText('Sign out?');
