@@ -1,7 +1,8 @@
 import type { Collection, Field } from '@domain/model';
 
 import type { ApiAccount } from '../test/support/api_account';
-import { getInput, openCollectionMenuEntry } from './support/editors';
+import { getInput } from './support/catalogue';
+import { openCollectionMenuEntry } from './support/editors';
 import { expect, test } from './support/fixtures';
 
 async function listCollections(account: ApiAccount): Promise<Collection[]> {

@@ -1,7 +1,8 @@
 import type { Field } from '@domain/model';
 
 import type { Device } from './support/device';
-import { getInput, openCollectionMenuEntry } from './support/editors';
+import { chooseSegment, getInput } from './support/catalogue';
+import { openCollectionMenuEntry } from './support/editors';
 import { expect, test as base } from './support/fixtures';
 import { dragRow } from './support/reordering';
 
@@ -31,14 +32,10 @@ const test = base.extend<{ editor: FieldEditorFixture }>({
   },
 });
 
-function selectType({ page }: Device, type: string): Promise<void> {
-  return page.getByRole('radio', { name: type }).click();
-}
-
 test('adds a field with a format and flags', async ({ editor: { device, readFields } }) => {
   await device.tap('Add field');
   await getInput(device, 'Label').fill('Value');
-  await selectType(device, 'Number');
+  await chooseSegment(device, 'Number');
   await getInput(device, 'Format').fill('0.00 €');
   await expect(device.getText('1234.50 €')).toBeVisible();
   await device.page.getByRole('switch', { name: 'Mandatory' }).click();
@@ -59,7 +56,7 @@ test('refuses a format without a placeholder', async ({ editor: { device } }) =>
 
 test('changes the type when every value converts', async ({ editor: { device, readFields } }) => {
   await device.open('Year');
-  await selectType(device, 'Number');
+  await chooseSegment(device, 'Number');
   await device.tap('Save field');
 
   await expect(device.getButton(/^Year Number/)).toBeVisible();
@@ -68,7 +65,7 @@ test('changes the type when every value converts', async ({ editor: { device, re
 
 test('refuses a type change with the count of blocking items', async ({ editor: { device } }) => {
   await device.open('Grade');
-  await selectType(device, 'Number');
+  await chooseSegment(device, 'Number');
   await device.tap('Save field');
 
   await expect(device.getText(/^2 items have a value that isn’t a number/)).toBeVisible();
@@ -78,7 +75,7 @@ test('explains that a type change needs a connection', async ({ editor: { device
   await device.goOffline();
 
   await device.open('Year');
-  await selectType(device, 'Number');
+  await chooseSegment(device, 'Number');
   await device.tap('Save field');
 
   await expect(device.getText(/^Changing the type needs a connection/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { createEmailAddress } from '../test/support/api_account';
-import { getInput } from './support/editors';
+import { getInput } from './support/catalogue';
 import { expect, test } from './support/fixtures';
 
 test('explains a malformed address beside the input', async ({ openDevice }) => {

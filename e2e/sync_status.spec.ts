@@ -1,10 +1,12 @@
-import { getInput } from './support/editors';
+import { chooseFromMenu, getInput, tapInSheet } from './support/catalogue';
 import { expect, test as base } from './support/fixtures';
 import {
+  causeBulkConflict,
   causeConflict,
   causeContainerChange,
   causeForbiddenChange,
   causeRejection,
+  causeServerRestore,
   expireSignIn,
   queueRename,
   readServerItems,
@@ -99,6 +101,55 @@ test('asks again, with the new counts, before deleting a changed container', asy
   await expect
     .poll(() => readServerItems(account, item.collectionId))
     .toMatchObject([{ deletedAt: expect.any(String) }, { deletedAt: expect.any(String) }]);
+});
+
+test('reapplies a bulk change to the items that conflicted', async ({ scenario, account }) => {
+  const { device, item } = await causeBulkConflict(scenario);
+
+  await expect(device.page.getByRole('dialog').getByText('Rooster')).toBeVisible();
+  await device.tap('Reapply my change');
+
+  await expect
+    .poll(async () =>
+      (await readServerItems(account, item.collectionId)).map((row) => row.containerId),
+    )
+    .not.toContain(item.collectionId);
+});
+
+test('puts a container at the top level when its move formed a cycle', async ({
+  account,
+  openDevice,
+}) => {
+  const { id: collectionId } = await account.createCollection();
+  const shelf = await account.createContainer(collectionId, { name: 'Shelf' });
+  const box = await account.createContainer(collectionId, { name: 'Box' });
+  const device = await openDevice(account.email);
+  await device.open('Coins');
+  await device.open('Box');
+  await device.goOffline();
+  await chooseFromMenu(device, 'Move container');
+  await tapInSheet(device, 'Shelf');
+  await tapInSheet(device, 'Move here');
+  await expect(device.getText('Offline. 1 change will sync later.')).toBeVisible();
+  await account.request('PATCH', `/containers/${shelf.id}`, { parentId: box.id });
+  await device.goOnline();
+
+  await device.tap('1 change needs your attention.');
+  await device.tap(/^Move the container “Box”/);
+  await device.tap('Put it at the top level');
+
+  await expect(device.getText('Nothing is waiting')).toBeVisible();
+});
+
+test('sends an item again that a server restore lost', async ({ scenario }) => {
+  const { device } = await causeServerRestore(scenario);
+
+  await device.tap(/^Add “Rooster”/);
+  await device.tap('Send again');
+  await expect(device.getText('Nothing is waiting')).toBeVisible();
+
+  const otherDevice = await scenario.openDevice(scenario.account.email);
+  await expect(otherDevice.getButton(/^Coins 1 item/)).toBeVisible();
 });
 
 test('sends the queue after an expired sign-in is renewed', async ({ scenario, account }) => {

@@ -1,4 +1,5 @@
-import { getInput, openCollectionMenuEntry } from '../support/editors';
+import { getInput } from '../support/catalogue';
+import { openCollectionMenuEntry } from '../support/editors';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, DEMO_EMAIL } from '../support/screenshots';
 

@@ -1,10 +1,12 @@
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import {
+  causeBulkConflict,
   causeConflict,
   causeContainerChange,
   causeForbiddenChange,
   causeRejection,
+  causeServerRestore,
   expireSignIn,
   queueRename,
 } from '../support/sync_problems';
@@ -29,6 +31,8 @@ test('a rejected change', async ({ server, account, openDevice }) => {
 
 const SCENARIOS = {
   sync_conflict: causeConflict,
+  sync_bulk_conflict: causeBulkConflict,
+  sync_server_restored: causeServerRestore,
   sync_forbidden: causeForbiddenChange,
   sync_container_changed: causeContainerChange,
   sign_in_expired: expireSignIn,

@@ -1,10 +1,7 @@
-import { expect, type Locator } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { getInput } from './catalogue';
 import type { Device } from './device';
-
-export function getInput({ page }: Device, label: string): Locator {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
 
 /** Opens an entry of the collection's menu, from Home. */
 export async function openCollectionMenuEntry(device: Device, entry: string): Promise<void> {

@@ -5,10 +5,12 @@ import { expect } from '@playwright/test';
 import type { Item } from '@domain/model';
 
 import { ApiAccount } from '../../test/support/api_account';
+import { loseWrites } from '../../test/support/database_restore';
 import { queryDatabase } from '../../test/support/postgres';
 import type { ServerProcess } from '../../test/support/server_process';
 import type { Device } from './device';
-import { getInput, renameOpenItem } from './editors';
+import { chooseFromMenu, getInput, tapInSheet } from './catalogue';
+import { renameOpenItem } from './editors';
 
 export interface Scenario {
   server: ServerProcess;
@@ -94,6 +96,45 @@ export async function causeContainerChange({ account, openDevice }: Scenario): P
   await device.goOnline();
   await expect(device.getText('Still delete “France”?')).toBeVisible();
   return { device, item };
+}
+
+/** Two items are moved to "France" offline, while "Rooster" is edited elsewhere. */
+export async function causeBulkConflict({ account, openDevice }: Scenario): Promise<EditedItem> {
+  const collection = await account.createCollection();
+  await account.createContainer(collection.id, { name: 'France' });
+  await account.createItem(collection.id, { name: 'Sower' });
+  const item = await account.createItem(collection.id, { name: 'Rooster' });
+  const device = await openDevice(account.email);
+  await device.getButton(/^Coins 2 items/).click();
+  await device.goOffline();
+  await chooseFromMenu(device, 'Select items');
+  await device.tap('Select all');
+  await device.tap('Move');
+  await tapInSheet(device, 'France');
+  await tapInSheet(device, 'Move here');
+  await expect(device.getText('Offline. 1 change will sync later.')).toBeVisible();
+
+  await account.request('PATCH', `/items/${item.id}`, { version: item.version, qtyHeld: 2 });
+  await device.goOnline();
+  await expect(device.getText('Items changed by another user')).toBeVisible();
+  return { device, item };
+}
+
+/** Ends on the Sync screen, after a restore of the server has lost the item "Rooster". */
+export async function causeServerRestore(scenario: Scenario): Promise<{ device: Device }> {
+  const { server, account, openDevice } = scenario;
+  const collection = await account.createCollection();
+  const device = await openDevice(account.email);
+  await loseWrites(server, async () => {
+    await account.createItem(collection.id, { name: 'Rooster' });
+    await device.launch();
+    await expect(device.getButton(/^Coins 1 item/)).toBeVisible();
+  });
+  await device.launch();
+  await device.tap(/^Your sign-in has expired/);
+  await signInAgain(device, scenario);
+  await device.tap('1 change needs your attention.');
+  return { device };
 }
 
 export async function expireSignIn(scenario: Scenario): Promise<EditedItem> {
