@@ -44,7 +44,7 @@ export async function* readSheet(
     row.cells[cell.columnIndex] = value;
   }
 
-  const chunks = streamXml(archive, sheet.entryName, {
+  const batches = streamXml(archive, sheet.entryName, parsedRows, {
     onOpen(name, attributes) {
       inlineText.open(name);
       if (name === 'row') {
@@ -62,7 +62,7 @@ export async function* readSheet(
       else if (name === 'row') parsedRows.push(row);
     },
   });
-  for await (const _ of chunks) yield* parsedRows.splice(0);
+  for await (const rows of batches) yield* rows;
 }
 
 function readText(text: string): string {

@@ -13,15 +13,16 @@ export interface XmlHandlers {
   onClose?: (name: string, text: string) => void;
 }
 
-/** Parses an entry chunk by chunk and yields after each, so the caller sets the pace. */
-export async function* streamXml(
+/** After each chunk, yields what the handlers added to `results`, so the caller sets the pace. */
+export async function* streamXml<Result>(
   archive: ZipArchive,
   entryName: string,
+  results: Result[],
   handlers: XmlHandlers,
-): AsyncGenerator<void> {
+): AsyncGenerator<Result[]> {
   const entry = await archive.openEntry(entryName);
   if (!entry) return;
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ xmlns: false, position: false } as const);
   let text = '';
   let elementLength = 0;
   parser.on('opentag', ({ name, attributes }) => {
@@ -36,7 +37,7 @@ export async function* streamXml(
     elementLength += (chunk as string).length;
     if (elementLength > MAX_ELEMENT_LENGTH) throw new ImportError('damaged_workbook');
     parser.write(chunk as string);
-    yield;
+    yield results.splice(0);
   }
   parser.close();
 }
@@ -46,7 +47,7 @@ export async function readXml(
   entryName: string,
   handlers: XmlHandlers,
 ): Promise<void> {
-  const chunks = streamXml(archive, entryName, handlers);
+  const chunks = streamXml(archive, entryName, [], handlers);
   while (!(await chunks.next()).done);
 }
 
