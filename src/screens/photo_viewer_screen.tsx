@@ -8,7 +8,7 @@ import { useItemPhotos } from '@/hooks/use_item_photos';
 import { useItem } from '@/hooks/use_items';
 import type { ScreenProps } from '@/navigation/screen_props';
 
-export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { collectionId, itemId, photoIndex } = route.params;
   const { data: item, isPending } = useItem(collectionId, itemId);
   const photos = useItemPhotos(item ?? { id: itemId, photos: [] });
@@ -29,7 +29,6 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
       title={item.name}
       photos={photos}
       initialIndex={photoIndex}
-      onClose={() => navigation.goBack()}
     />
   );
 }

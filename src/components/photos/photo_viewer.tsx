@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { scheduleOnRN } from 'react-native-worklets';
-import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { DarkScreen } from '@/components/camera/dark_screen';
 import { Header } from '@/components/ui/header';
@@ -12,29 +11,21 @@ import type { ItemPhoto } from '@/sync/photos/item_photos';
 import { FullPhoto } from './full_photo';
 
 const MAX_ZOOM = 4;
-/** How far a photo is pulled up or down to close the viewer. */
-const CLOSING_PULL_DISTANCE = 120;
 
 interface PhotoViewerProps {
   title: string;
   /** At least one. */
   photos: ItemPhoto[];
   initialIndex: number;
-  onClose(): void;
 }
 
-/** Swipe to page, pinch or double-tap to zoom, and pull to close. */
+/** Swipe to page, and pinch or double-tap to zoom. */
 export function PhotoViewer(props: PhotoViewerProps): ReactElement {
-  const { title, photos, onClose } = props;
+  const { title, photos } = props;
   const { width, height } = useWindowDimensions();
   const galleryRef = useRef<GalleryRefType>(null);
   const initialIndex = Math.min(props.initialIndex, photos.length - 1);
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
-
-  function closeOnRelease({ released, translateY }: VerticalPullOptions): void {
-    'worklet';
-    if (released && Math.abs(translateY) > CLOSING_PULL_DISTANCE) scheduleOnRN(onClose);
-  }
 
   const gallery = (
     <Gallery
@@ -46,14 +37,13 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
       maxScale={MAX_ZOOM}
       tapOnEdgeToItem={false}
       onIndexChange={setPhotoIndex}
-      onVerticalPull={closeOnRelease}
       renderItem={(photo, index) => (
         <View
           accessible
           role="img"
           aria-label={`Photo ${index + 1} of ${title}`}
           aria-hidden={index !== photoIndex}
-          style={[styles.page, { width, height }]}
+          style={{ width, height }}
         >
           <FullPhoto photo={photo} />
         </View>
@@ -88,6 +78,5 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { pointerEvents: 'box-only' },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
