@@ -5,7 +5,7 @@ import { items, photos } from '../../database/schema/index.ts';
 import { refreshItemPhotos } from '../items/storage/photos.ts';
 import type { Author } from '../sync/author.ts';
 import { writeCollection, type Write, type WriteResult } from '../sync/write.ts';
-import { movePhoto, type PhotoMove } from './storage.ts';
+import { movePhoto, type PhotoMove, refuseOtherItemsPhotos } from './storage.ts';
 
 function editItemPhotos(
   context: Context,
@@ -36,6 +36,7 @@ export function deletePhoto(
   { id, itemId }: { id: string; itemId: string },
 ): Promise<WriteResult<object>> {
   return editItemPhotos(context, author, itemId, async (write) => {
+    await refuseOtherItemsPhotos(write, itemId, [id]);
     const deletedAt = new Date();
     const [photo] = await write.transaction
       .insert(photos)
