@@ -25,6 +25,8 @@ export interface FeedPage {
 }
 
 const FEED_TIMEOUT_MS = 120_000;
+/** A small first page fills the screen sooner. The server's larger default makes fewer commits. */
+const FIRST_PAGE_SIZE = 1000;
 
 // These envelopes only tell the API's responses from a captive portal's. Validating every row of a
 // download would cost more than storing it.
@@ -44,7 +46,7 @@ export async function fetchFeedPage(
 ): Promise<FeedPage> {
   const page = await api.request('get', '/collections/{id}/changes', {
     path: { id: collectionId },
-    query: { cursor: cursor ?? undefined },
+    query: cursor === null ? { limit: FIRST_PAGE_SIZE } : { cursor },
     timeoutMs: FEED_TIMEOUT_MS,
   });
   parseResponse(pageEnvelopeSchema, page);

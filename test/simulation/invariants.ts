@@ -12,6 +12,11 @@ import { type CollectionContent, readDeviceRows } from '../support/device_rows';
 import { listCommits, listVersionChanges, type Outcome } from './server_log';
 import type { SimulatedDevice } from './simulated_device';
 
+/** Copies both values, because under Jest SQLite's arrays have the prototype of another realm. */
+function assertEqualContent(actual: unknown, expected: unknown): void {
+  assert.deepEqual(structuredClone(actual), structuredClone(expected));
+}
+
 /** Invariant 1: the device equals the server row for row, and has nothing left to send. */
 export async function assertConvergence(
   { app }: SimulatedDevice,
@@ -19,10 +24,10 @@ export async function assertConvergence(
   serverRows: CollectionContent,
 ): Promise<void> {
   const { reader } = app.database;
-  assert.deepEqual(await readDeviceRows(app.database, collectionId), serverRows);
-  assert.deepEqual(await reader.select().from(serverSnapshots), []);
+  assertEqualContent(await readDeviceRows(app.database, collectionId), serverRows);
+  assertEqualContent(await reader.select().from(serverSnapshots), []);
   const entries = await reader.select().from(pendingChanges);
-  assert.deepEqual(
+  assertEqualContent(
     entries.filter(({ status }) => status !== 'failed'),
     [],
   );
@@ -118,7 +123,7 @@ export function assertAppliedOnce(outcomes: readonly Outcome[], server: Collecti
   const serverItems = server.items.map(
     ({ id, name, description, qtyHeld }) => [id, { name, description, qtyHeld }] as const,
   );
-  assert.deepEqual(new Map(serverItems), replayCommits(commits));
+  assertEqualContent(new Map(serverItems), replayCommits(commits));
 }
 
 /** The items, with the versions that were sent, that the server refused for having a newer one. */

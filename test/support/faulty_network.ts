@@ -50,7 +50,9 @@ export class FaultyNetwork {
   private readonly deliveries: Promise<unknown>[] = [];
 
   readonly adapter: AxiosAdapter = async (request) => {
-    if (isFeedRequest(request)) request.params = { ...request.params, limit: this.feedPageSize };
+    if (this.feedPageSize !== undefined && isFeedRequest(request)) {
+      request.params = { ...request.params, limit: this.feedPageSize };
+    }
     const response = await this.transmit(request, await this.chooseFault(request));
     if (response && response.status < 300) return response;
     throw new AxiosError(`${request.url} failed.`, undefined, request, undefined, response);
