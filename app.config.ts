@@ -91,6 +91,8 @@ const config: ExpoConfig = {
         defaultChannel: NOTIFICATION_CHANNEL_ID,
       },
     ],
+    // The app is in English; Android would mirror it on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-vector-icons/material-design-icons',
   ],

@@ -72,6 +72,9 @@ function checkAndroidProject(): void {
     `android:host="${SERVER_HOST}" android:pathPrefix="/c/"`,
     `android:host="${SERVER_HOST}" android:pathPrefix="/invites/"`,
   ]);
+  assertContains('android/app/src/main/res/values/strings.xml', [
+    'name="ExpoLocalization_supportsRTL" translatable="false">false<',
+  ]);
   assertContains('android/app/build.gradle', ["applicationId 'app.vitrine'"]);
   assertContains('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml', ['<monochrome']);
   assertExists('android/app/src/main/res/drawable-xxhdpi/splashscreen_logo.png');

@@ -15,6 +15,7 @@ export async function dragRow(device: Device, name: string, targetName: string):
   await handle.hover();
   const target = await getCenter(device.getButton(`Reorder ${targetName}`));
   await mouse.down();
+  await device.page.getByTestId('lifted-row').waitFor();
   await mouse.move(target.x, target.y, { steps: 40 });
   await mouse.up();
 }

@@ -41,7 +41,7 @@ export interface HapticsService {
 export interface PrinterService {
   /** Opens the system print dialog. Resolves also when the user cancels it. */
   print(html: string): Promise<void>;
-  /** Renders `html` to a PDF named `fileName` and offers it in the share sheet. */
+  /** Renders `html` to a PDF and offers it in the share sheet. `fileName` ends in `.pdf`. */
   saveAsPdf(html: string, fileName: string): Promise<void>;
 }
 

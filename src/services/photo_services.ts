@@ -15,7 +15,7 @@ export interface PhotoDirectory {
   /** Returns `null` when the file does not exist. Synchronous, so that a row renders in one pass. */
   findUri(photoId: string): string | null;
   listPhotoIds(): string[];
-  /** Stores the image at `sourceUri` upright, without metadata and within the size limit. */
+  /** Moves the temporary image at `sourceUri` here: upright, resized and without metadata. */
   importPhoto(photoId: string, sourceUri: string, options: PhotoImportOptions): Promise<void>;
   writeBytes(photoId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   readDataUri(photoId: string): Promise<string>;

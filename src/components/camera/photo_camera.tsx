@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/use_announcement';
 import { useCamera } from '@/hooks/use_camera';
 import { usePhotoImport } from '@/hooks/use_photo_import';
 import { useServices } from '@/hooks/use_services';
@@ -98,6 +99,7 @@ export function PhotoCamera(props: PhotoCameraProps): ReactElement {
     </>
   );
   const title = isAvailable ? `${photos.length} of ${MAX_PHOTOS_PER_ITEM} photos` : 'Camera';
+  useAnnouncement(captureStatus === 'failed' ? getHint() : title);
 
   return (
     <Modal

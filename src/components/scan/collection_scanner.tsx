@@ -6,13 +6,14 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented_control';
 import { showToast } from '@/components/ui/toast';
+import { useAnnouncement } from '@/components/ui/use_announcement';
 import { useUnsavedChangesGuard } from '@/components/ui/use_unsaved_changes_guard';
 import type { Change } from '@/database/change';
 import { useDraft, type Draft } from '@/hooks/use_draft';
 import { useFormatters } from '@/hooks/use_formatters';
 import { spacing } from '@/theme/tokens';
 
-import type { ScanEntry } from './scan_batch';
+import { getEntryName, type ScanEntry } from './scan_batch';
 import { ScanEntrySummary } from './scan_entry_summary';
 import { ScanResultSheet } from './scan_result_sheet';
 import { ScanReview } from './scan_review';
@@ -44,6 +45,11 @@ function LoadedScanner(
   const [mode, setMode] = useState<'single' | 'continuous'>(latestEntry ? 'continuous' : 'single');
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && !latestEntry) setIsReviewing(false);
+  useAnnouncement(
+    latestEntry && !isReviewing
+      ? (latestEntry.match?.name ?? getEntryName(latestEntry))
+      : undefined,
+  );
 
   async function saveBatch(changes: Change[]): Promise<void> {
     await batch.save(changes);

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '@/api/error_messages';
@@ -12,6 +13,7 @@ import { SectionLabel } from '@/components/ui/section_label';
 import { SummaryStrip } from '@/components/ui/summary_strip';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast';
+import { useBackAction } from '@/components/ui/use_back_action';
 import type { Change } from '@/database/change';
 import { useFormatters } from '@/hooks/use_formatters';
 import { useInputLocale } from '@/hooks/use_input_locale';
@@ -37,7 +39,7 @@ interface ScanReviewProps extends CollectionProps {
 /** The list of a continuous scan, saved in one step. */
 export function ScanReview(props: ScanReviewProps): ReactElement {
   const { collection, fields, containerId, batch, onSave, onBack } = props;
-  const { createId, backButton } = useServices();
+  const { createId } = useServices();
   const { formatCount, formatNumber } = useFormatters();
   const inputLocale = useInputLocale();
   const [fieldTexts, setFieldTexts] = useState<Record<string, string>>({});
@@ -48,7 +50,7 @@ export function ScanReview(props: ScanReviewProps): ReactElement {
     onError: (error) => showErrorToast(describeError(error)),
   });
 
-  useEffect(() => backButton.subscribe(onBack), [backButton, onBack]);
+  useBackAction(useIsFocused(), onBack);
 
   const { entries } = batch;
   const newEntries = entries.filter((entry) => !entry.match);

@@ -7,6 +7,7 @@ import { TorchButton } from '@/components/camera/torch_button';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
+import { useAnnouncement } from '@/components/ui/use_announcement';
 import { useCamera } from '@/hooks/use_camera';
 import { useIsOnline } from '@/hooks/use_is_online';
 import { useServices } from '@/hooks/use_services';
@@ -70,6 +71,8 @@ export function Scanner(props: ScannerProps): ReactElement {
     if (usesLookup && !isOnline) return 'Offline: finds your own items only';
     return onLabel ? 'Point at a barcode or a label' : 'Point at one barcode after another';
   }
+
+  useAnnouncement(camera.status === 'available' ? getHint() : undefined);
 
   const backdrop = camera.status === 'available' && (
     <>

@@ -41,14 +41,15 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const contentColor = CONTENT_COLORS[variant];
+  const isMuted = variant === 'primary' && touchableProps.disabled;
+  const contentColor = isMuted ? 'text' : CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-label={touchableProps.accessibilityLabel ?? label}
       aria-busy={isLoading}
       {...touchableProps}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, styles[size], styles[variant], style]}
+      style={[styles.button, styles[size], isMuted ? styles.muted : styles[variant], style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {!isLoading && icon && <Icon name={icon} size={20} color={contentColor} />}
@@ -77,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
   regular: { minHeight: 52 },
   compact: { minHeight: MIN_TOUCH_SIZE },
   primary: { backgroundColor: colors.primary, boxShadow: `2px 2px 0 ${colors.accentDecoration}` },
+  muted: { backgroundColor: colors.track },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.text },
   destructive: { backgroundColor: colors.error },
   text: { paddingHorizontal: spacing.md },

@@ -6,6 +6,7 @@ import { CONTROL_HEIGHT, radius, spacing } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import { Text } from './text';
+import { useAnnouncement } from './use_announcement';
 
 export interface FieldFrameProps {
   label: string;
@@ -43,6 +44,7 @@ export function FieldFrame({
 
 export function FieldError({ message }: { message: string }): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={16} color="error" />

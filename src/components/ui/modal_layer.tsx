@@ -1,28 +1,20 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 
-import { useServices } from '@/hooks/use_services';
-
+import { useOpenModalCount } from './open_modal_count';
 import { hideToast } from './toast';
-
-const useOpenModalCount = create(() => 0);
+import { useBackAction } from './use_back_action';
 
 /** While `isOpen`, Android's back action calls `onClose` and `ModalBackground` is hidden. */
 export function useModalLayer(isOpen: boolean, onClose: () => void): void {
-  const { backButton } = useServices();
-  const close = useEffectEvent(onClose);
+  useBackAction(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) return;
     useOpenModalCount.setState((count) => count + 1);
     // A toast would cover the layer's buttons.
     hideToast();
-    const unsubscribe = backButton.subscribe(() => close());
-    return () => {
-      unsubscribe();
-      useOpenModalCount.setState((count) => count - 1);
-    };
-  }, [isOpen, backButton]);
+    return () => useOpenModalCount.setState((count) => count - 1);
+  }, [isOpen]);
 }
 
 /** Hides its children from screen readers while a sheet or a dialog covers them. */

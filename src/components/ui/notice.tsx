@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use_announcement';
 
 interface NoticeProps {
   tone?: 'info' | 'warning';
@@ -29,8 +30,14 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const styles = useStyles();
   const color = tone === 'info' ? 'text' : 'onErrorTint';
+  const isWarning = tone === 'warning';
+  useAnnouncement(isWarning ? message : undefined);
   return (
-    <View role={tone === 'warning' ? 'alert' : undefined} style={[styles.box, styles[tone], style]}>
+    <View
+      role={isWarning ? 'alert' : undefined}
+      aria-live={isWarning ? 'polite' : undefined}
+      style={[styles.box, styles[tone], style]}
+    >
       <Icon name={icon} size={20} color={color} />
       <View style={styles.content}>
         {title ? (

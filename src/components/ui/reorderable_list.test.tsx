@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/support/render_app';
 import { ReorderableList } from './reorderable_list';
 
-async function moveWithScreenReader(name: string, actionName: string): Promise<jest.Mock> {
+async function renderList(): Promise<jest.Mock> {
   const onReorder = jest.fn();
   await renderComponent(
     <ReorderableList
@@ -14,6 +14,11 @@ async function moveWithScreenReader(name: string, actionName: string): Promise<j
       onReorder={onReorder}
     />,
   );
+  return onReorder;
+}
+
+async function moveWithScreenReader(name: string, actionName: string): Promise<jest.Mock> {
+  const onReorder = await renderList();
   const handle = await screen.findByRole('button', { name: `Reorder ${name}` });
   await fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } });
   return onReorder;
@@ -29,4 +34,15 @@ test('moves a row up to the first position', async () => {
 
 test('does not move the last row down', async () => {
   expect(await moveWithScreenReader('C', 'moveDown')).not.toHaveBeenCalled();
+});
+
+test('lifts a row when its handle is held, and not when it is only touched', async () => {
+  await renderList();
+  const handle = await screen.findByRole('button', { name: 'Reorder A' });
+
+  await fireEvent(handle, 'pressIn');
+  expect(screen.queryByTestId('lifted-row')).toBeNull();
+
+  await fireEvent(handle, 'longPress');
+  expect(screen.getByTestId('lifted-row')).toBeOnTheScreen();
 });

@@ -12,6 +12,12 @@ import { Icon } from './icon';
 const IDLE_ACTIVATION_DISTANCE = 20;
 const DRAG_ACTIVATION_DISTANCE = 1;
 
+/**
+ * A swipe that starts on a handle must scroll. If it also lifted the row, the scroll view would
+ * cancel the drag without dropping it, and the next swipe would move that row.
+ */
+const LIFT_DELAY_MS = 120;
+
 interface ReorderableListProps<Row> extends Omit<
   FlatListProps<Row>,
   'data' | 'renderItem' | 'keyExtractor'
@@ -80,7 +86,11 @@ export function ReorderableList<Row>({
             onMove={(offset) => moveRow(index, index + offset)}
           />
         );
-        return <View style={isActive && styles.activeRow}>{renderItem(row, dragHandle)}</View>;
+        return (
+          <View testID={isActive ? 'lifted-row' : undefined} style={isActive && styles.activeRow}>
+            {renderItem(row, dragHandle)}
+          </View>
+        );
       }}
     />
   );
@@ -107,7 +117,8 @@ function DragHandle({ label, onDrag, onMove }: DragHandleProps): ReactElement {
       onAccessibilityAction={({ nativeEvent }) =>
         onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
-      onPressIn={onDrag}
+      delayLongPress={LIFT_DELAY_MS}
+      onLongPress={onDrag}
       style={styles.handle}
     >
       <Icon name="drag" size={22} color="textSecondary" />

@@ -26,9 +26,10 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const isNested = use(IsNestedTextContext);
+  const scaleLimit = variant === 'title' ? 1.5 : 2;
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
+      maxFontSizeMultiplier={isNested ? undefined : scaleLimit}
       {...textProps}
       style={[
         !isNested && [typography.body, { color: colors.text }],

@@ -1,4 +1,11 @@
-import { createContext, type ReactElement, type Ref, use } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type Ref,
+  startTransition,
+  use,
+  useOptimistic,
+} from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
@@ -15,12 +22,30 @@ export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }
 
+/**
+ * A sheet's portal delivers `value` one commit late. A phone's input would restore the old text in
+ * between, which moves the caret and breaks composition, so the typed text bridges that commit.
+ */
+function SheetInput({ value, onChangeText, ...inputProps }: TextInputProps): ReactElement {
+  const { SheetTextInput } = useServices();
+  const [displayedText, setDisplayedText] = useOptimistic(value);
+  return (
+    <SheetTextInput
+      {...inputProps}
+      value={displayedText}
+      onChangeText={(text) => {
+        startTransition(() => setDisplayedText(text));
+        onChangeText?.(text);
+      }}
+    />
+  );
+}
+
 /** A themed input without a frame. Inside a sheet, it keeps the sheet above the keyboard. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const { SheetTextInput } = useServices();
-  const Input = use(IsInSheetContext) ? SheetTextInput : NativeTextInput;
+  const Input = use(IsInSheetContext) ? SheetInput : NativeTextInput;
   return (
     <Input
       placeholderTextColor={colors.textSecondary}

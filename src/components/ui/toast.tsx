@@ -7,6 +7,7 @@ import { createStyles } from '@/theme/create_styles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 
 import { Icon } from './icon';
+import { useOpenModalCount } from './open_modal_count';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -26,6 +27,8 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   Toast.show({
     type: 'message',
     text1: message,
+    // A sheet has its buttons at the bottom.
+    position: useOpenModalCount.getState() > 0 ? 'top' : 'bottom',
     props: options,
     visibilityTime: options.action || options.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
@@ -45,12 +48,13 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={toastConfig}
       type="message"
       position="bottom"
+      topOffset={top + spacing.sm}
       bottomOffset={bottom + BOTTOM_OFFSET}
       keyboardOffset={BOTTOM_OFFSET}
     />

@@ -46,3 +46,11 @@ test('shares nothing when the download fails', async () => {
 
   expect(shareAsync).not.toHaveBeenCalled();
 });
+
+test('downloads to a name without brackets, which Android refuses in a file URI', async () => {
+  jest.mocked(File.downloadFileAsync).mockResolvedValue({ uri: 'file:///cache/Coins.csv' } as File);
+
+  await nativeDocuments.shareDownload({ ...DOWNLOAD, fileName: 'Coins [old].csv' });
+
+  expect(File).toHaveBeenLastCalledWith(expect.anything(), 'Coins (old).csv');
+});

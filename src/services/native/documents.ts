@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { DocumentService } from '../transfer_services';
+import { toSafeFileName } from './file_names';
 
 export const nativeDocuments: DocumentService = {
   async pickFile() {
@@ -29,10 +30,8 @@ export const nativeDocuments: DocumentService = {
     const directory = new Directory(Paths.cache, 'exports');
     if (directory.exists) directory.delete();
     directory.create();
-    const file = await File.downloadFileAsync(url, new File(directory, fileName), {
-      headers,
-      signal,
-    });
+    const destination = new File(directory, toSafeFileName(fileName));
+    const file = await File.downloadFileAsync(url, destination, { headers, signal });
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },
 };

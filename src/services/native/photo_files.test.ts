@@ -59,6 +59,15 @@ it('moves the photo from the cache to the document directory', async () => {
   expect(originals.listPhotoIds()).toEqual(['photo']);
 });
 
+it('deletes the temporary source file', async () => {
+  mockDecodedImage(800, 600);
+  const sourceFile = new File(Paths.cache, 'source.heic');
+  sourceFile.write('heic');
+  const { originals } = await nativePhotoFiles.openDirectories('account');
+  await originals.importPhoto('photo', sourceFile.uri, { isSquare: false });
+  expect(sourceFile.exists).toBe(false);
+});
+
 it('appends a form part that React Native can stream', async () => {
   mockDecodedImage(800, 600);
   const originals = await importPhoto();

@@ -22,6 +22,10 @@ async function resizePhoto(sourceUri: string, isSquare: boolean): Promise<string
   }
 }
 
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 function openDirectory(directory: Directory): PhotoDirectory {
   directory.create({ intermediates: true, idempotent: true });
   const getFile = (photoId: string): File => new File(directory, photoId + FILE_EXTENSION);
@@ -34,6 +38,8 @@ function openDirectory(directory: Directory): PhotoDirectory {
     listPhotoIds: () => directory.list().map((file) => file.name.slice(0, -FILE_EXTENSION.length)),
     async importPhoto(photoId, sourceUri, { isSquare }) {
       await new File(await resizePhoto(sourceUri, isSquare)).move(getFile(photoId));
+      // The camera's or picker's temporary copy has the full size, and may hold a location.
+      deleteIfExists(new File(sourceUri));
     },
     async writeBytes(photoId, bytes) {
       getFile(photoId).write(bytes);
@@ -45,8 +51,7 @@ function openDirectory(directory: Directory): PhotoDirectory {
       form.append(fieldName, { uri, name, type: 'image/jpeg' } as unknown as Blob);
     },
     async deletePhoto(photoId) {
-      const file = getFile(photoId);
-      if (file.exists) file.delete();
+      deleteIfExists(getFile(photoId));
     },
   };
 }
@@ -65,7 +70,6 @@ export const nativePhotoFiles: PhotoFileService = {
     };
   },
   async deleteDirectories(accountKey) {
-    const accountDirectory = getAccountDirectory(accountKey);
-    if (accountDirectory.exists) accountDirectory.delete();
+    deleteIfExists(getAccountDirectory(accountKey));
   },
 };

@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { PrinterService } from '../core_services';
+import { toSafeFileName } from './file_names';
 
 /** In points. iOS ignores the page margins of the style sheet; Android ignores these. */
 const MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
@@ -21,8 +22,7 @@ export const nativePrinter: PrinterService = {
 
   async saveAsPdf(html, fileName) {
     const { uri } = await printToFileAsync({ html, margins: MARGINS });
-    const baseName = fileName.replace(/\.pdf$/i, '').replace(/[\\/:*?"<>|%#]/g, '-');
-    const namedFile = new File(Paths.cache, `${baseName}.pdf`);
+    const namedFile = new File(Paths.cache, toSafeFileName(fileName));
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },

@@ -1,16 +1,19 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqliteConnection, SqliteService, SqliteValue } from '../sqlite';
+import { scaleLargeParameters } from './sqlite_parameters';
 
 async function openDatabase(fileName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName);
   return {
     executeScript: (source) => database.execAsync(source),
     async executeStatement(source, parameters) {
-      const statement = await database.prepareAsync(source);
+      const query = scaleLargeParameters(source, parameters);
+      const statement = await database.prepareAsync(query.source);
       try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqliteValue>>(parameters);
+        const result = await statement.executeForRawResultAsync<Record<string, SqliteValue>>(
+          query.parameters,
+        );
         return await result.getAllAsync();
       } finally {
         await statement.finalizeAsync();
