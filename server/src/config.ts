@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { z } from 'zod';
 
 export class ConfigurationError extends Error {}
@@ -14,6 +15,16 @@ export function parseEnvironment<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new ConfigurationError(['Invalid environment variables:', ...lines].join('\n'));
+}
+
+/** Creates `directory` if it is missing, and throws unless this process can write to it. */
+export async function requireStorageDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new ConfigurationError(`STORAGE_DIRECTORY is not writable: ${(error as Error).message}`);
+  }
 }
 
 export const databaseEnvironmentSchema = z.object({

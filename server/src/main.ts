@@ -1,6 +1,6 @@
 import { buildApp } from './app.ts';
 import { runCommand } from './command.ts';
-import { parseEnvironment, serverEnvironmentSchema } from './config.ts';
+import { parseEnvironment, requireStorageDirectory, serverEnvironmentSchema } from './config.ts';
 import type { CoreDependencies } from './context.ts';
 import { openDatabase } from './database/connection.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
@@ -12,6 +12,7 @@ import { serve } from './serve.ts';
 
 await runCommand(async () => {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  await requireStorageDirectory(environment.STORAGE_DIRECTORY);
   const core: CoreDependencies = {
     database: openDatabase(environment.DATABASE_URL),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),

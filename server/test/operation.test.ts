@@ -30,6 +30,13 @@ describe('starting', () => {
     expect(main.getOutput()).toMatch(/SMTP_URL: must be set\n.*APP_SECRET/);
   });
 
+  test('refuses a storage directory that it cannot create', async () => {
+    const main = spawnMain(server, { STORAGE_DIRECTORY: 'package.json/storage' });
+
+    expect(await main.exitCode).toBe(1);
+    expect(main.getOutput()).toContain('STORAGE_DIRECTORY is not writable');
+  });
+
   test('refuses a database that was not migrated', async () => {
     const main = spawnMain(server, { DATABASE_URL: getDatabaseUrl('postgres') });
 

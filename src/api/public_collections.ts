@@ -18,6 +18,14 @@ export function listPublicCollections(
   return api.request('get', '/public-collections', { query, signal });
 }
 
+export async function listExpiredCopyIds(
+  api: ApiClient,
+  copies: { collectionId: string; cursor: string }[],
+): Promise<string[]> {
+  const body = { copies };
+  return (await api.request('post', '/public-collections/expired-copies', { body })).collectionIds;
+}
+
 export async function setPublication(api: ApiClient, id: string, body: Publication): Promise<void> {
   await api.request('put', '/collections/{id}/publication', {
     path: { id },

@@ -1,3 +1,5 @@
+import { syncExpiredCopies } from '@/sync/feed/expired_copies';
+
 import { createEmailAddress } from '../support/api_account';
 import { buildFieldCreation, buildItemCreation, buildItemUpdate } from '../support/changes';
 import { isFeedRequest } from '../support/faulty_network';
@@ -105,6 +107,18 @@ describe('a public collection', () => {
     await viewer.sync();
 
     expect(await viewer.readRows()).toMatchObject({ collection: { role: null }, items: [{}] });
+  });
+
+  test('leaves a viewer’s device once unpublished, without being opened', async () => {
+    const { phone, viewer } = await openAsViewer();
+    await phone.app.api.request('put', '/collections/{id}/publication', {
+      path: { id: phone.collectionId },
+      body: { isPublic: false },
+    });
+
+    await syncExpiredCopies(viewer.app);
+
+    expect(await viewer.readRows()).toMatchObject({ collection: null, items: [] });
   });
 
   test('can be removed from a viewer’s device', async () => {

@@ -21,6 +21,9 @@ declare module 'fastify' {
   }
 }
 
+/** Fits a passkey assertion, the largest body that an anonymous caller sends. */
+const PUBLIC_BODY_LIMIT_BYTES = 128 * 1024;
+
 export function getSession(request: FastifyRequest): Session {
   if (request.session === null) {
     throw new ApiError('unauthenticated', 'The bearer token is missing, invalid or expired.');
@@ -35,6 +38,9 @@ export function getUserId(request: FastifyRequest): string {
 /** Requires a session, before the body is read, on every route that does not opt out. */
 export function registerAuthentication(app: App, context: Context): void {
   app.decorateRequest('session', null);
+  app.addHook('onRoute', (route) => {
+    if (route.config?.policy === 'public') route.bodyLimit = PUBLIC_BODY_LIMIT_BYTES;
+  });
   app.addHook('preParsing', async (request) => {
     if (request.is404) return;
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from './api_error.ts';
@@ -25,7 +26,8 @@ export async function consumeRateLimit(
     duration: limit.windowSeconds,
   });
   try {
-    await limiter.consume(key);
+    // A key is often an e-mail or IP address, which must not outlive its account in the table.
+    await limiter.consume(createHash('sha256').update(key).digest('base64url'));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     throw new ApiError(

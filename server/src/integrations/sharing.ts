@@ -13,7 +13,10 @@ import { createFcmTransport } from './push/fcm_transport.ts';
 import type { PushTransport } from './push/push_transport.ts';
 
 /** A variable that holds a file's path, and whose value becomes `parse` of the file's text. */
-function defineFileVariable<Value>(description: string, parse: (text: string) => Value) {
+function defineFileVariable<Value>(
+  description: string,
+  parse: (text: string) => Value,
+): z.ZodType<Value, string> {
   return z.string().transform((path, context) => {
     try {
       return parse(readFileSync(path, 'utf8'));
@@ -108,7 +111,7 @@ export function createSharingIntegrations(
   const { OPERATOR_EMAIL, MAIL_FROM } = parseEnvironment(operatorSchema, environment);
   const appIdentities = parseAppIdentities(environment);
   return {
-    operatorEmail: OPERATOR_EMAIL ?? MAIL_FROM,
+    operatorEmail: OPERATOR_EMAIL ?? /<(.+)>/.exec(MAIL_FROM)?.[1] ?? MAIL_FROM,
     appIdentities,
     relyingParty: {
       id: new URL(settings.publicUrl).hostname,

@@ -5,7 +5,12 @@ import type { PhotoStorage } from '../integrations/photos/photo_storage.ts';
 import { addJob } from '../jobs/add_job.ts';
 import { deleteExpiredAnswers } from './lookup/cache.ts';
 import { registerLookupRoutes } from './lookup/routes.ts';
-import { deleteCollectionFiles, purgeDeletedContent } from './photos/purge.ts';
+import {
+  DELETE_PHOTO_FILES_TASK,
+  deleteCollectionFiles,
+  deletePhotoFiles,
+  purgeDeletedContent,
+} from './photos/purge.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
 
 export interface MediaDependencies {
@@ -25,6 +30,7 @@ export const mediaArea: Area = {
   },
   createTasks: (context) => ({
     purge_deleted_content: () => purgeDeletedContent(context),
+    [DELETE_PHOTO_FILES_TASK]: (payload) => deletePhotoFiles(context, payload),
     delete_expired_lookups: () => deleteExpiredAnswers(context.database),
     delete_collection_files: (payload) =>
       deleteCollectionFiles(context, idParamsSchema.parse(payload).id),

@@ -79,6 +79,13 @@ export const SHARING_ROUTES: RouteCases = {
   ],
 
   'GET /public-collections': ['anyone'],
+  'POST /public-collections/expired-copies': [
+    'signedIn',
+    ({ id }) => [
+      '/public-collections/expired-copies',
+      { copies: [{ collectionId: id, cursor: 'a' }] },
+    ],
+  ],
   'PUT /collections/:id/publication': [
     'ADMIN',
     ({ id }) => [`/collections/${id}/publication`, { isPublic: true, publicFieldIds: [] }],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { addJob } from '../../src/jobs/add_job.ts';
@@ -28,6 +29,22 @@ describe('the purge job', () => {
     const { readItem, countFiles } = await createTrashedItemWithPhoto();
     await runPurgeAfterDays(31);
     expect([await readItem(), countFiles()]).toEqual([undefined, 0]);
+  });
+
+  it('removes the history of the item’s photos', async () => {
+    const { owner, collectionId } = await createTrashedItemWithPhoto();
+    await runPurgeAfterDays(31);
+    const response = await owner.request('GET', `/collections/${collectionId}/activity`);
+    expect(response.json().activities).toMatchObject([{ kind: 'collection.create' }]);
+  });
+
+  it('deletes the files at a later attempt after a storage failure', async () => {
+    const { countFiles } = await createTrashedItemWithPhoto();
+    vi.spyOn(server.context.photoStorage, 'delete').mockRejectedValue(new Error('EIO'));
+    await runPurgeAfterDays(31);
+    await server.database.execute(sql`update graphile_worker._private_jobs set run_at = now()`);
+    await runDueJobs(server.context);
+    expect(countFiles()).toBe(0);
   });
 
   it('keeps an item and its files for 30 days', async () => {

@@ -38,6 +38,12 @@ describe('the environment', () => {
     });
   });
 
+  it('takes the bare address from a MAIL_FROM with a name', () => {
+    const { operatorEmail } = configure({ MAIL_FROM: 'Vitrine <hello@vitrine.example>' });
+
+    expect(operatorEmail).toBe('hello@vitrine.example');
+  });
+
   it('accepts passkeys from the site and from each Android certificate', () => {
     expect(configure(ANDROID).relyingParty).toEqual({
       id: 'vitrine.example',

@@ -3,9 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { OPERATOR_EMAIL } from '../../dev/sharing.ts';
 import { MAX_REPORTS_PER_DAY } from '../../src/domain/sharing.ts';
 import { runDueJobs } from '../../src/jobs/runner.ts';
+import { selectCurrentHints } from '../../src/modules/live/subscriber_statements.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser, type TestUser } from '../support/test_user.ts';
-import { createOwnedCollection, readOutcome } from './support.ts';
+import { createOwnedCollection, readOutcome, watch } from './support.ts';
 
 const server = await startTestServer();
 
@@ -60,6 +61,15 @@ describe('hiding an owner', () => {
 
     expect(await isListed(viewer, name)).toBe(false);
     expect(await isListed(await createUser(server), name)).toBe(true);
+  });
+
+  it('ends the live hints about their watched collections', async () => {
+    const { viewer, owner, collectionId } = await setUpViewer();
+    await watch(viewer, collectionId);
+
+    await viewer.request('PUT', `/me/hidden-owners/${owner.id}`);
+
+    expect(await selectCurrentHints(server.database, viewer.id)).toEqual([]);
   });
 
   it('lists the owner by display name', async () => {

@@ -180,3 +180,44 @@ describe('the public listing', () => {
     expect(await readOutcome(response)).toBe('invalid_request');
   });
 });
+
+describe('a viewer’s copy', () => {
+  async function downloadCopy() {
+    const { owner, collectionId } = await createOwnedCollection(server);
+    const field = await createField(owner, collectionId, { label: 'Location' });
+    await publish(owner, collectionId, [field.id]);
+    const { cursor } = (
+      await stranger.request('GET', `/collections/${collectionId}/changes`)
+    ).json();
+    const listExpiredIds = async (): Promise<string[]> => {
+      const body = { copies: [{ collectionId, cursor }] };
+      const response = await stranger.request('POST', '/public-collections/expired-copies', body);
+      return response.json().collectionIds;
+    };
+    return { owner, collectionId, listExpiredIds };
+  }
+
+  it('does not expire with an edit', async () => {
+    const { owner, collectionId, listExpiredIds } = await downloadCopy();
+
+    await createItem(owner, collectionId);
+
+    expect(await listExpiredIds()).toEqual([]);
+  });
+
+  it('expires when the collection is unpublished', async () => {
+    const { owner, collectionId, listExpiredIds } = await downloadCopy();
+
+    await unpublish(owner, collectionId);
+
+    expect(await listExpiredIds()).toEqual([collectionId]);
+  });
+
+  it('expires when a field becomes members-only', async () => {
+    const { owner, collectionId, listExpiredIds } = await downloadCopy();
+
+    await publish(owner, collectionId, []);
+
+    expect(await listExpiredIds()).toEqual([collectionId]);
+  });
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -18,16 +18,18 @@ export class FileSystemPhotoStorage implements PhotoStorage {
     this.rootDirectory = path.resolve(storageDirectory, 'photos');
   }
 
-  save(collectionId: string, images: PhotoImages): Promise<string> {
-    return this.createFiles(collectionId, (filePath, variant) =>
-      writeFile(filePath, images[variant], { flush: true }),
-    );
-  }
-
-  copy(storageKey: string, collectionId: string): Promise<string> {
-    return this.createFiles(collectionId, (filePath, variant) =>
-      copyFile(this.getFilePath(storageKey, variant), filePath),
-    );
+  async save(collectionId: string, images: PhotoImages): Promise<string> {
+    const storageKey = `${collectionId}/${randomUUID()}`;
+    await mkdir(path.join(this.rootDirectory, collectionId), { recursive: true });
+    try {
+      for (const variant of PHOTO_VARIANTS) {
+        await writeFile(this.getFilePath(storageKey, variant), images[variant], { flush: true });
+      }
+    } catch (error) {
+      await this.delete(storageKey);
+      throw error;
+    }
+    return storageKey;
   }
 
   async open(storageKey: string, variant: PhotoVariant): Promise<StoredImage | null> {
@@ -49,23 +51,6 @@ export class FileSystemPhotoStorage implements PhotoStorage {
 
   async deleteCollection(collectionId: string): Promise<void> {
     await rm(path.join(this.rootDirectory, collectionId), { recursive: true, force: true });
-  }
-
-  private async createFiles(
-    collectionId: string,
-    createFile: (filePath: string, variant: PhotoVariant) => Promise<void>,
-  ): Promise<string> {
-    const storageKey = `${collectionId}/${randomUUID()}`;
-    await mkdir(path.join(this.rootDirectory, collectionId), { recursive: true });
-    try {
-      for (const variant of PHOTO_VARIANTS) {
-        await createFile(this.getFilePath(storageKey, variant), variant);
-      }
-    } catch (error) {
-      await this.delete(storageKey);
-      throw error;
-    }
-    return storageKey;
   }
 
   private getFilePath(storageKey: string, variant: PhotoVariant): string {

@@ -17,8 +17,6 @@ export interface PhotoStorage {
   save(collectionId: string, images: PhotoImages): Promise<string>;
   /** Resolves to `null` when the file does not exist. */
   open(storageKey: string, variant: PhotoVariant): Promise<StoredImage | null>;
-  /** Returns the storage key of the copy. */
-  copy(storageKey: string, collectionId: string): Promise<string>;
   delete(storageKey: string): Promise<void>;
   deleteCollection(collectionId: string): Promise<void>;
 }

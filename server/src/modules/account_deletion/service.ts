@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import { type Executor, runTransaction } from '../../database/connection.ts';
 import {
   collections,
+  imports,
   invites,
   memberships,
   signInCodes,
@@ -10,6 +11,8 @@ import {
 } from '../../database/schema/index.ts';
 import { sortNaturally } from '../../domain/sort_key.ts';
 import { removeCollection } from '../collections/service.ts';
+import { disconnect } from '../drive/connection.ts';
+import { deleteWorkspace } from '../imports/workspace.ts';
 import type { AccountDeletionSummary } from './schemas.ts';
 
 type Members = AccountDeletionSummary['ownedCollections'][number]['members'];
@@ -46,7 +49,7 @@ export async function getAccountDeletionSummary(
  * Foreign keys delete the sessions, push tokens, passkeys, memberships and watches, and clear the
  * user's id from the items and history of other owners' collections.
  */
-export function deleteAccount(context: Context, userId: string): Promise<void> {
+function deleteAccountRows(context: Context, userId: string): Promise<void> {
   return runTransaction(context.database, async (transaction) => {
     // The lock keeps another device from creating a collection that the loop would miss.
     const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
@@ -63,4 +66,14 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await transaction.delete(users).where(eq(users.id, userId));
   });
+}
+
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const importRows = await context.database
+    .select({ id: imports.id })
+    .from(imports)
+    .where(eq(imports.userId, userId));
+  await disconnect(context, userId);
+  await deleteAccountRows(context, userId);
+  for (const { id } of importRows) await deleteWorkspace(context, id);
 }

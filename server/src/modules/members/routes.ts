@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { App } from '../../area.ts';
 import type { Context } from '../../context.ts';
+import { ASSIGNABLE_ROLES } from '../../domain/sharing.ts';
 import { getUserId } from '../../http/authentication.ts';
 import { idParamsSchema, idSchema } from '../../http/schemas.ts';
 import { authorize } from '../collections/access.ts';
@@ -13,7 +14,7 @@ const memberSchema = z
   .object({ userId: z.string(), displayName: z.string(), email: z.string(), role: roleSchema })
   .meta({ id: 'Member' });
 const memberParamsSchema = idParamsSchema.extend({ userId: idSchema });
-const memberPatchSchema = z.object({ role: roleSchema.exclude(['OWNER']) });
+const memberPatchSchema = z.object({ role: z.enum(ASSIGNABLE_ROLES) });
 
 export function registerMemberRoutes(app: App, context: Context): void {
   app.get(

@@ -1,13 +1,12 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { memberships, users, watches } from '../../database/schema/index.ts';
+import { invites, memberships, users, watches } from '../../database/schema/index.ts';
 import type { Role } from '../../domain/model.ts';
+import type { AssignableRole } from '../../domain/sharing.ts';
 import { ApiError, requireFound } from '../../http/api_error.ts';
 import { requirePermission } from '../collections/access.ts';
 import { notifyAccessEnd } from '../live/notifications.ts';
 import type { Write } from '../sync/write.ts';
-
-export type AssignableRole = Exclude<Role, 'OWNER'>;
 
 export interface Member {
   userId: string;
@@ -72,4 +71,13 @@ export async function removeMember(write: Write, userId: string): Promise<void> 
   await transaction
     .delete(watches)
     .where(and(eq(watches.collectionId, collection.id), eq(watches.userId, userId)));
+  // The page of an accepted invite shows the collection's current name.
+  const memberEmail = transaction
+    .select({ email: users.email })
+    .from(users)
+    .where(eq(users.id, userId));
+  await transaction
+    .update(invites)
+    .set({ status: 'revoked' })
+    .where(and(eq(invites.collectionId, collection.id), inArray(invites.email, memberEmail)));
 }

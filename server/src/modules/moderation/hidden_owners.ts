@@ -1,6 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection.ts';
-import { collections, hiddenOwners, users } from '../../database/schema/index.ts';
+import {
+  collections,
+  hiddenOwners,
+  memberships,
+  users,
+  watches,
+} from '../../database/schema/index.ts';
 import { ApiError } from '../../http/api_error.ts';
 import type { HiddenOwner } from './schemas.ts';
 
@@ -13,6 +19,7 @@ export function listHiddenOwners(executor: Executor, userId: string): Promise<Hi
     .orderBy(users.displayName, users.id);
 }
 
+/** Ends the user's watches of the owner's public collections too, whose live hints would download them again. */
 export async function hideOwner(
   executor: Executor,
   userId: string,
@@ -23,6 +30,15 @@ export async function hideOwner(
     throw new ApiError('not_found', `Owner ${ownerId} was not found.`);
   }
   await executor.insert(hiddenOwners).values({ userId, ownerId }).onConflictDoNothing();
+  await executor.delete(watches).where(
+    and(
+      eq(watches.userId, userId),
+      sql`${watches.collectionId} in (
+        select id from ${collections} where owner_id = ${ownerId}
+        except
+        select collection_id from ${memberships} where user_id = ${userId})`,
+    ),
+  );
 }
 
 export async function unhideOwner(

@@ -52,7 +52,12 @@ export function deletePhoto(
       .from(items)
       .where(eq(items.id, itemId));
     if (item && (photo?.storageKey || photo?.sourceUrl)) {
-      write.activity = { kind: 'photo.delete', subjectName: item.name, itemIds: [itemId] };
+      write.activity = {
+        kind: 'photo.delete',
+        subjectId: itemId,
+        subjectName: item.name,
+        itemIds: [itemId],
+      };
     }
   });
 }

@@ -1,32 +1,44 @@
-import { and, eq, isNotNull, lt, or } from 'drizzle-orm';
+import { eq, lt, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 
 import type { Context } from '../../context.ts';
-import { collections, items, photos } from '../../database/schema/index.ts';
+import { type Executor, runTransaction } from '../../database/connection.ts';
+import { collections, photos } from '../../database/schema/index.ts';
+import { isAnyId, splitIntoBatches } from '../../database/sql.ts';
 import { TRASH_RETENTION_DAYS } from '../../domain/limits.ts';
+import { addJob } from '../../jobs/add_job.ts';
 import { purgeTrash } from '../trash/purge.ts';
+
+export const DELETE_PHOTO_FILES_TASK = 'delete_photo_files';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
-/** Rows go before their files, so an interruption can leave a stray file but never a broken photo. */
-export async function purgeDeletedContent(context: Context): Promise<void> {
-  const { database, photoStorage } = context;
-  const cutoff = new Date(Date.now() - TRASH_RETENTION_MS);
-  const isExpired = or(lt(photos.deletedAt, cutoff), lt(items.deletedAt, cutoff));
-  const expiredPhotos = await database
-    .select({ id: photos.id, storageKey: photos.storageKey })
-    .from(photos)
-    .innerJoin(items, eq(items.id, photos.itemId))
-    .where(and(isExpired, isNotNull(photos.storageKey)));
+const payloadSchema = z.object({ storageKeys: z.array(z.string()) });
 
-  try {
-    await database.delete(photos).where(lt(photos.deletedAt, cutoff));
-    await purgeTrash(context, cutoff);
-  } finally {
-    for (const { id, storageKey } of expiredPhotos) {
-      // The row still exists if its item was restored meanwhile, or the purge failed before it.
-      const isPurged = (await database.$count(photos, eq(photos.id, id))) === 0;
-      if (isPurged && storageKey) await photoStorage.delete(storageKey);
-    }
+/** The files go in a job of the same transaction, so a failure leaves no file without its row. */
+async function purgePhotos(transaction: Executor, where: SQL): Promise<void> {
+  const rows = await transaction
+    .delete(photos)
+    .where(where)
+    .returning({ storageKey: photos.storageKey });
+  for (const storageKeys of splitIntoBatches(rows.flatMap((row) => row.storageKey ?? []))) {
+    await addJob(transaction, DELETE_PHOTO_FILES_TASK, { storageKeys });
+  }
+}
+
+export async function purgeDeletedContent(context: Context): Promise<void> {
+  const cutoff = new Date(Date.now() - TRASH_RETENTION_MS);
+  await runTransaction(context.database, (transaction) =>
+    purgePhotos(transaction, lt(photos.deletedAt, cutoff)),
+  );
+  await purgeTrash(context, cutoff, (write, itemIds) =>
+    purgePhotos(write.transaction, isAnyId(photos.itemId, itemIds)),
+  );
+}
+
+export async function deletePhotoFiles(context: Context, payload: unknown): Promise<void> {
+  for (const storageKey of payloadSchema.parse(payload).storageKeys) {
+    await context.photoStorage.delete(storageKey);
   }
 }
 

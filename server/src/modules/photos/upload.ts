@@ -80,7 +80,12 @@ export async function createPhoto(
     await writeCollection(context, author, target, async (write) => {
       if (await findPhotoRow(write.transaction, upload)) return {};
       await insertPhoto(write, upload, storageKey);
-      write.activity = { kind: 'photo.create', subjectName: item.name, itemIds: [itemId] };
+      write.activity = {
+        kind: 'photo.create',
+        subjectId: itemId,
+        subjectName: item.name,
+        itemIds: [itemId],
+      };
       return {};
     });
   } finally {

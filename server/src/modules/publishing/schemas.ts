@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { MAX_FIELDS_PER_COLLECTION, MAX_SEARCH_QUERY_LENGTH } from '../../domain/limits.ts';
 import { COLLECTION_COLORS, COLLECTION_ICONS } from '../../domain/model.ts';
-import { idSchema, textSchema } from '../../http/schemas.ts';
+import { idSchema, limitEntries, textSchema } from '../../http/schemas.ts';
 import { photoSchema } from '../items/schemas.ts';
 
 export const publicationSchema = z.discriminatedUnion('isPublic', [
   z.object({
     isPublic: z.literal(true),
-    publicFieldIds: z
-      .array(idSchema)
-      .max(MAX_FIELDS_PER_COLLECTION)
-      .describe('Every other field becomes members-only, including one unknown to the caller.'),
+    publicFieldIds: limitEntries(z.array(idSchema), MAX_FIELDS_PER_COLLECTION).describe(
+      'Every other field becomes members-only, including one unknown to the caller.',
+    ),
   }),
   z.object({ isPublic: z.literal(false) }),
 ]);
@@ -44,3 +43,10 @@ export const publicCollectionPageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 export type PublicCollectionPage = z.infer<typeof publicCollectionPageSchema>;
+
+const viewedCopySchema = z.object({ collectionId: idSchema, cursor: z.string().max(1000) });
+export type ViewedCopy = z.infer<typeof viewedCopySchema>;
+
+export const viewedCopyListSchema = z.object({ copies: limitEntries(z.array(viewedCopySchema)) });
+
+export const expiredCopyListSchema = z.object({ collectionIds: z.array(z.string()) });
