@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { FieldValues, Photo } from '../../domain/model.ts';
 import { users } from './accounts.ts';
-import { containers, defineCollectionId, fieldDefs } from './collections.ts';
+import { containers, defineCollectionId } from './collections.ts';
 import { defineRevisionStamp, defineSortKey, defineTimestamp } from './columns.ts';
 
 /**
@@ -61,16 +61,14 @@ export const items = pgTable(
 );
 
 /**
- * Neither this table nor `item_tags` has a foreign key to `items`, whose checks would slow
- * an import down. Their rows go with their field or tag, or through `deleteItems`.
+ * Neither this table nor `item_tags` has foreign keys, whose checks would take a third of their
+ * insert time. modules/items/storage/ deletes their rows with the item, field, tag or collection.
  */
 export const fieldValues = pgTable(
   'field_values',
   {
     itemId: uuid().notNull(),
-    fieldId: uuid()
-      .notNull()
-      .references(() => fieldDefs.id, { onDelete: 'cascade' }),
+    fieldId: uuid().notNull(),
     /** The item's container, so that one index scan yields a sorted page of it. */
     containerId: uuid().notNull(),
     textValue: text(),
@@ -106,9 +104,7 @@ export const itemTags = pgTable(
   'item_tags',
   {
     itemId: uuid().notNull(),
-    tagId: uuid()
-      .notNull()
-      .references(() => tags.id, { onDelete: 'cascade' }),
+    tagId: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.itemId, table.tagId] }), index().on(table.tagId)],
 );

@@ -18,7 +18,8 @@ import {
   getUploadPath,
   getWorkspacePath,
 } from '../imports/workspace.ts';
-import { insertItems, type NewItem } from '../items/storage/insert_items.ts';
+import { createIdSequence } from '../items/storage/id_sequence.ts';
+import { insertItemBatches, type NewItem } from '../items/storage/insert_items.ts';
 import { backupItemSchema } from './backup_format.ts';
 import { openDriveBackup, openUploadedBackup, type BackupSource } from './backup_source.ts';
 import { parseBackup, parseBackupPart } from './parse_backup.ts';
@@ -82,6 +83,7 @@ async function restoreCollection(
 
   const notes = new NoteLog();
   const totals = { newCount: 0, qtyHeld: 0, qtyWanted: 0, photoCount: 0 };
+  const createId = createIdSequence();
   const writer = new RowFileWriter<NewItem>(stagedPath);
   for await (const entries of readBatches<unknown>(parsedPath)) {
     for (const entry of entries) {
@@ -96,29 +98,32 @@ async function restoreCollection(
       totals.qtyWanted += item.qtyWanted;
       totals.photoCount += photos.length;
       await writer.write({
-        ...content,
-        id: randomUUID(),
+        id: createId(),
         photos,
         createdAt: item.createdAt,
         updatedAt: item.updatedAt,
+        ...content,
       });
       await reportProgress(0.1 + (0.4 * totals.newCount) / header.itemCount);
     }
   }
   await writer.flush();
 
+  async function* readStagedItems(): AsyncGenerator<NewItem[]> {
+    let insertedCount = 0;
+    for await (const newItems of readBatches<NewItem>(stagedPath)) {
+      yield newItems;
+      insertedCount += newItems.length;
+      await reportProgress(0.5 + (0.5 * insertedCount) / (header.itemCount || 1));
+    }
+  }
   await createCollection(
     context,
     { userId: row.userId },
     { ...header.collection, id: collectionId },
     async (write) => {
       await insertStructure(write, plan.fields, plan.containers);
-      let insertedCount = 0;
-      for await (const newItems of readBatches<NewItem>(stagedPath)) {
-        await insertItems(write, plan.fields, newItems);
-        insertedCount += newItems.length;
-        await reportProgress(0.5 + (0.5 * insertedCount) / (header.itemCount || 1));
-      }
+      await insertItemBatches(write, plan.fields, readStagedItems());
       await complete(write.transaction, {
         ...totals,
         changedCount: 0,

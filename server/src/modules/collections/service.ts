@@ -1,13 +1,22 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import type { Executor } from '../../database/connection.ts';
-import { collections, containers, memberships, watches } from '../../database/schema/index.ts';
+import {
+  collections,
+  containers,
+  fieldDefs,
+  memberships,
+  tags,
+  watches,
+} from '../../database/schema/index.ts';
 import { foldText } from '../../domain/folding.ts';
 import type { Collection } from '../../domain/model.ts';
 import { validateCollection } from '../../domain/validation.ts';
 import { ApiError } from '../../http/api_error.ts';
 import { requireValid } from '../../http/validation.ts';
 import { describeChanges } from '../activity/changes.ts';
+import { deleteTagRows } from '../items/storage/tag_rows.ts';
+import { deleteValueRows } from '../items/storage/value_rows.ts';
 import { notifyAccessEnd } from '../live/notifications.ts';
 import type { Author } from '../sync/author.ts';
 import { getStamp } from '../sync/stamps.ts';
@@ -114,6 +123,8 @@ export async function removeCollection(
 ): Promise<void> {
   for (const hooks of context.hooks) await hooks.onCollectionDelete?.(context, transaction, id);
   await notifyAccessEnd(transaction, id);
+  await deleteValueRows(transaction, eq(fieldDefs.collectionId, id));
+  await deleteTagRows(transaction, eq(tags.collectionId, id));
   await transaction.delete(collections).where(eq(collections.id, id));
 }
 

@@ -16,6 +16,7 @@ import {
   reindexItems,
   selectItemsWithValue,
 } from '../items/storage/reindex_items.ts';
+import { deleteValueRows } from '../items/storage/value_rows.ts';
 import { addTombstones } from '../sync/stamps.ts';
 import type { Write } from '../sync/write.ts';
 import { selectFields } from './reading.ts';
@@ -115,6 +116,7 @@ export async function deleteField(write: Write, id: string): Promise<void> {
     await reindexItems(write, fields, clearedItems);
     itemCount += batch.length;
   }
+  await deleteValueRows(write.transaction, eq(fieldDefs.id, id));
   await write.transaction.delete(fieldDefs).where(eq(fieldDefs.id, id));
   await addTombstones(write, 'fields', [id]);
   write.activity = { kind: 'field.delete', subjectId: id, subjectName: label, itemCount };

@@ -9,7 +9,8 @@ import { indexById } from '../../domain/tree.ts';
 import { listLiveContainers, readItemsById } from '../backups/read_collection.ts';
 import { requirePermission } from '../collections/access.ts';
 import { selectFields } from '../fields/reading.ts';
-import { insertItems } from '../items/storage/insert_items.ts';
+import { createIdSequence } from '../items/storage/id_sequence.ts';
+import { insertItemBatches, type NewItem } from '../items/storage/insert_items.ts';
 import { refreshItemPhotos } from '../items/storage/photos.ts';
 import { updateItems } from '../items/storage/update_items.ts';
 import type { Write } from '../sync/write.ts';
@@ -26,7 +27,7 @@ import type { ReportProgress } from './progress.ts';
 export async function applyPlan(
   write: Write,
   plan: ImportPlan,
-  changeBatches: AsyncIterable<ItemChange[]>,
+  readChanges: () => AsyncIterable<ItemChange[]>,
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { transaction, collection } = write;
@@ -50,21 +51,28 @@ export async function applyPlan(
     plan.columns.every(({ field }) => !field || fieldsById.get(field.id)?.type === field.type),
   );
 
+  const { newCount, changedCount } = plan.report;
   let appliedCount = 0;
-  for await (const changes of changeBatches) {
-    const creations = changes.filter((change) => 'content' in change);
+  const reportApplied = (count: number): Promise<void> =>
+    reportProgress((appliedCount += count) / (newCount + changedCount || 1));
+
+  for await (const changes of changedCount > 0 ? readChanges() : []) {
     const updates = changes.filter((change) => 'patch' in change);
-    assertUnchanged(creations.every(({ content }) => isLiveContainer(content.containerId)));
     assertUnchanged(updates.every(({ patch }) => isLiveContainer(patch.containerId)));
-    await insertItems(
-      write,
-      fields,
-      creations.map(({ content, imageUrl }) => ({ ...content, id: randomUUID(), imageUrl })),
-    );
     await applyUpdates(write, fields, updates);
-    appliedCount += changes.length;
-    await reportProgress(appliedCount / (plan.report.newCount + plan.report.changedCount || 1));
+    await reportApplied(updates.length);
   }
+
+  async function* readNewItems(): AsyncGenerator<NewItem[]> {
+    const createId = createIdSequence();
+    for await (const changes of readChanges()) {
+      const creations = changes.filter((change) => 'content' in change);
+      assertUnchanged(creations.every(({ content }) => isLiveContainer(content.containerId)));
+      yield creations.map(({ content, imageUrl }) => ({ id: createId(), imageUrl, ...content }));
+      await reportApplied(creations.length);
+    }
+  }
+  await insertItemBatches(write, fields, readNewItems());
 }
 
 async function applyUpdates(write: Write, fields: Field[], updates: ItemUpdate[]): Promise<void> {

@@ -54,7 +54,7 @@ export function runImport(context: Context, payload: ImportPayload): Promise<voi
       await applyPlan(
         write,
         plan,
-        readBatches(changeFilePath),
+        () => readBatches(changeFilePath),
         scaleProgress(reportProgress, PLANNING_SHARE, 1),
       );
       write.activity = { kind: 'items.import', subjectName: fileName, itemCount };

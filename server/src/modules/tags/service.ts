@@ -6,6 +6,7 @@ import { validateTag } from '../../domain/validation.ts';
 import { requireValid } from '../../http/validation.ts';
 import { editItems } from '../bulk_edits/service.ts';
 import { selectFields } from '../fields/reading.ts';
+import { deleteTagRows } from '../items/storage/tag_rows.ts';
 import type { ActivityEntry, Write } from '../sync/write.ts';
 
 export interface TagEditResult {
@@ -69,6 +70,7 @@ export async function deleteCollectionTag(write: Write, name: string): Promise<T
     { kind: 'tag.delete', subjectName: name },
     (names) => removeTags(names, [name]),
   );
+  await deleteTagRows(write.transaction, isTag(write.collection.id, name));
   await write.transaction.delete(tags).where(isTag(write.collection.id, name));
   return result;
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { items, photos } from '../../../database/schema/index.ts';
 import { discardCachedPlans, splitIntoBatches } from '../../../database/sql.ts';
 import type { Field, Item, ItemContent } from '../../../domain/model.ts';
@@ -6,11 +6,11 @@ import { getNextPosition } from '../../../domain/positions.ts';
 import type { Write } from '../../sync/write.ts';
 import { getDerivedColumns } from './derived_columns.ts';
 import { adjustItemCount } from './item_count.ts';
-import { recordItemLengths } from './item_length.ts';
+import { getMaxItemLength, recordItemLength } from './item_length.ts';
 import { type PhotoSource, toPhoto } from './photos.ts';
 import { createPositionAllocator } from './positions.ts';
-import { insertTagRows } from './tag_rows.ts';
-import { insertValueRows } from './value_rows.ts';
+import { prepareTagInsert } from './tag_rows.ts';
+import { buildValueInsert } from './value_rows.ts';
 
 /** By default an item is appended to its container, at the time of the write. */
 export interface NewItem
@@ -28,60 +28,100 @@ function getPhotoSources({ id, imageUrl, photos }: NewItem): PhotoSource[] {
     : [];
 }
 
-async function insertItemRows(write: Write, fields: Field[], batch: NewItem[]): Promise<void> {
+function serializeItemRows(write: Write, fields: Field[], batch: NewItem[]): string {
+  const writeTime = write.collection.updatedAt.toISOString();
+  const rows = batch.map((item) => ({
+    id: item.id,
+    containerId: item.containerId,
+    name: item.name,
+    description: item.description,
+    qtyHeld: item.qtyHeld,
+    qtyWanted: item.qtyWanted,
+    barcode: item.barcode,
+    createdAt: item.createdAt ?? writeTime,
+    updatedAt: item.updatedAt ?? writeTime,
+    fieldValues: item.fieldValues,
+    tags: item.tags,
+    photos: getPhotoSources(item).map(toPhoto),
+    ...getDerivedColumns(item, fields),
+  }));
+  return JSON.stringify(rows);
+}
+
+async function prepareItemInsert(write: Write, batch: NewItem[], rowsJson: string): Promise<SQL> {
   const allocatePosition = await createPositionAllocator(
     write,
     batch.map((item) => item.containerId),
   );
-  const writeTime = write.collection.updatedAt.toISOString();
-  const rows = batch.map((item) => ({
-    ...item,
-    ...getDerivedColumns(item, fields),
-    position: item.position ?? allocatePosition(item.containerId),
-    createdAt: item.createdAt ?? writeTime,
-    updatedAt: item.updatedAt ?? writeTime,
-    photos: getPhotoSources(item).map(toPhoto),
-  }));
-  await write.transaction.execute(sql`
+  const positions = batch.map((item) => item.position ?? allocatePosition(item.containerId));
+  return sql`
     insert into ${items} (
       collection_id, updated_by, revision, session_id,
-      id, container_id, name, description, qty_held, qty_wanted, barcode, position, created_at, updated_at,
-      field_values, tags, photos, name_sort_key, search_text, public_search_text)
+      id, container_id, name, description, qty_held, qty_wanted, barcode, created_at, updated_at,
+      field_values, tags, photos, name_sort_key, search_text, public_search_text, position)
     select ${write.collection.id}, ${write.userId}, ${write.revision}, ${write.sessionId}, item.*
-    from json_to_recordset(${JSON.stringify(rows)}) as item(
-      id uuid, "containerId" uuid, name text, description text, "qtyHeld" int, "qtyWanted" int,
-      barcode text, position int, "createdAt" timestamptz, "updatedAt" timestamptz,
-      "fieldValues" json, tags json, photos json,
-      "nameSortKey" text, "searchText" text, "publicSearchText" text)`);
+    from rows from (
+      json_to_recordset(${rowsJson}) as (
+        id uuid, "containerId" uuid, name text, description text, "qtyHeld" int, "qtyWanted" int,
+        barcode text, "createdAt" timestamptz, "updatedAt" timestamptz,
+        "fieldValues" json, tags json, photos json,
+        "nameSortKey" text, "searchText" text, "publicSearchText" text),
+      unnest(${sql.param(positions)}::int[])) as item`;
 }
 
-async function insertPhotoRows(write: Write, batch: NewItem[]): Promise<void> {
+function buildPhotoInsert(write: Write, batch: NewItem[]): SQL {
   const rows = batch.flatMap((item) =>
     getPhotoSources(item).map((photo) => ({ ...photo, itemId: item.id })),
   );
-  if (rows.length === 0) return;
-  await write.transaction.execute(sql`
+  return sql`
     insert into ${photos} (collection_id, id, item_id, storage_key, source_url, position)
     select ${write.collection.id}, photo.* from json_to_recordset(${JSON.stringify(rows)}) as photo(
-      id uuid, "itemId" uuid, "storageKey" text, "sourceUrl" text, position int)`);
+      id uuid, "itemId" uuid, "storageKey" text, "sourceUrl" text, position int)`;
 }
 
 /**
  * Stores any number of items. The caller has validated and normalized their content against
  * `fields` (all of the collection's), and has checked that their containers are in the collection.
  */
-export async function insertItems(
+export function insertItems(write: Write, fields: Field[], newItems: NewItem[]): Promise<void> {
+  return insertItemBatches(write, fields, splitIntoBatches(newItems));
+}
+
+/**
+ * Like `insertItems`. The next batch is read and serialized while PostgreSQL inserts the current
+ * one, so `batches` must not query through `write.transaction`.
+ */
+export async function insertItemBatches(
   write: Write,
   fields: Field[],
-  newItems: NewItem[],
+  batches: AsyncIterable<NewItem[]> | Iterable<NewItem[]>,
 ): Promise<void> {
-  await adjustItemCount(write, newItems.length);
-  for (const batch of splitIntoBatches(newItems)) {
-    if (batch.length > 1) await discardCachedPlans(write.transaction);
-    await insertItemRows(write, fields, batch);
-    await insertValueRows(write, fields, batch);
-    await insertTagRows(write, batch);
-    await insertPhotoRows(write, batch);
-    await recordItemLengths(write, batch);
+  let itemCount = 0;
+  let maxItemLength = 0;
+  let insertion: Promise<unknown> | undefined;
+  try {
+    for await (const batch of batches) {
+      if (batch.length === 0) continue;
+      const rowsJson = serializeItemRows(write, fields, batch);
+      const valueInsert = buildValueInsert(fields, batch);
+      const photoInsert = buildPhotoInsert(write, batch);
+      itemCount += batch.length;
+      maxItemLength = Math.max(maxItemLength, getMaxItemLength(batch));
+
+      await insertion;
+      if (batch.length > 1) await discardCachedPlans(write.transaction);
+      const tagInsert = await prepareTagInsert(write, batch);
+      const itemInsert = await prepareItemInsert(write, batch, rowsJson);
+      const statement = sql`
+        with new_values as (${valueInsert}), new_tags as (${tagInsert}), new_photos as (${photoInsert})
+        ${itemInsert}`;
+      insertion = write.transaction.execute(statement).execute();
+      // A failure surfaces at the next `await insertion`, and is not an unhandled rejection until then.
+      insertion.catch(() => {});
+    }
+  } finally {
+    await insertion;
   }
+  await adjustItemCount(write, itemCount);
+  await recordItemLength(write, maxItemLength);
 }

@@ -3,12 +3,15 @@ import { collections } from '../../../database/schema/index.ts';
 import type { ItemContent } from '../../../domain/model.ts';
 import type { Write } from '../../sync/write.ts';
 
-/** Raises the collection's `maxItemLength` when one of `contents` exceeds it. */
-export async function recordItemLengths(write: Write, contents: ItemContent[]): Promise<void> {
+export function getMaxItemLength(contents: ItemContent[]): number {
   const lengths = contents.map(
     ({ description, fieldValues, tags }) => JSON.stringify([description, fieldValues, tags]).length,
   );
-  const maxLength = Math.max(...lengths);
+  return Math.max(...lengths);
+}
+
+/** Raises the collection's `maxItemLength` when `maxLength` exceeds it. */
+export async function recordItemLength(write: Write, maxLength: number): Promise<void> {
   if (maxLength <= write.collection.maxItemLength) return;
   await write.transaction
     .update(collections)

@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
+import type { Executor } from '../../../database/connection.ts';
 import { itemTags, tags } from '../../../database/schema/index.ts';
 import { isAnyId } from '../../../database/sql.ts';
 import type { Item } from '../../../domain/model.ts';
@@ -9,6 +10,7 @@ type TagSource = Pick<Item, 'id' | 'tags'>;
 
 /** Creates the missing tags, and returns the id of each by its key. */
 async function findOrCreateTags(write: Write, names: string[]): Promise<Map<string, string>> {
+  if (names.length === 0) return new Map();
   const keys = sql.param(names.map(getTagKey));
   const { rows } = await write.transaction.execute<{ id: string; key: string }>(sql`
     with created as (
@@ -22,16 +24,21 @@ async function findOrCreateTags(write: Write, names: string[]): Promise<Map<stri
   return new Map(rows.map(({ id, key }) => [key, id]));
 }
 
-/** Writes the `item_tags` rows that mirror the items' JSON. */
-export async function insertTagRows(write: Write, items: TagSource[]): Promise<void> {
+/** Creates the missing tags, and returns the statement that writes the items' `item_tags` rows. */
+export async function prepareTagInsert(write: Write, items: TagSource[]): Promise<SQL> {
   const names = items.flatMap((item) => item.tags);
-  if (names.length === 0) return;
-  const idsByKey = await findOrCreateTags(write, normalizeTags(names));
+  const idsByKey = await findOrCreateTags(write, normalizeTags([...new Set(names)]));
   const itemIds = items.flatMap((item) => item.tags.map(() => item.id));
   const tagIds = names.map((name) => idsByKey.get(getTagKey(name)));
-  await write.transaction.execute(sql`
+  return sql`
     insert into ${itemTags} (item_id, tag_id)
-    select * from unnest(${sql.param(itemIds)}::uuid[], ${sql.param(tagIds)}::uuid[])`);
+    select * from unnest(${sql.param(itemIds)}::uuid[], ${sql.param(tagIds)}::uuid[])`;
+}
+
+/** Call it before deleting the tags that match `where`. */
+export async function deleteTagRows(executor: Executor, where: SQL | undefined): Promise<void> {
+  const tagIds = executor.select({ id: tags.id }).from(tags).where(where);
+  await executor.delete(itemTags).where(sql`${itemTags.tagId} = any(array${tagIds})`);
 }
 
 export async function replaceTagRows(write: Write, items: TagSource[]): Promise<void> {
@@ -42,5 +49,5 @@ export async function replaceTagRows(write: Write, items: TagSource[]): Promise<
       items.map(({ id }) => id),
     ),
   );
-  await insertTagRows(write, items);
+  await write.transaction.execute(await prepareTagInsert(write, items));
 }

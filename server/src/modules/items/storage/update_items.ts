@@ -6,7 +6,7 @@ import type { Field, Item, ItemContent } from '../../../domain/model.ts';
 import { getStamp } from '../../sync/stamps.ts';
 import type { Write } from '../../sync/write.ts';
 import { getDerivedColumns } from './derived_columns.ts';
-import { recordItemLengths } from './item_length.ts';
+import { getMaxItemLength, recordItemLength } from './item_length.ts';
 import { createPositionAllocator } from './positions.ts';
 import { replaceTagRows } from './tag_rows.ts';
 import { replaceValueRows } from './value_rows.ts';
@@ -101,7 +101,7 @@ async function updateBatch(write: Write, fields: Field[], batch: ItemUpdate[]): 
     sessionId: write.sessionId,
   });
   await updateMirrorRows(write, fields, batch);
-  await recordItemLengths(write, updatedItems);
+  await recordItemLength(write, getMaxItemLength(updatedItems));
   return updatedItems;
 }
 

@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
-import { fieldValues } from '../../../database/schema/index.ts';
+import { type SQL, sql } from 'drizzle-orm';
+import type { Executor } from '../../../database/connection.ts';
+import { fieldDefs, fieldValues } from '../../../database/schema/index.ts';
 import { isAnyId } from '../../../database/sql.ts';
 import type { Field, FieldType, FieldValue, Item } from '../../../domain/model.ts';
 import { buildSortKey } from '../../../domain/sort_key.ts';
@@ -13,29 +14,27 @@ function getValueColumns(type: FieldType, value: FieldValue): object {
   return { text: value, sortKey: buildSortKey(String(value)) };
 }
 
-/** Writes the `field_values` rows that mirror the items' JSON. */
-export async function insertValueRows(
-  write: Write,
-  fields: Field[],
-  items: ValueSource[],
-): Promise<void> {
-  const rows = items.flatMap((item) =>
-    fields.flatMap((field) => {
-      const value = item.fieldValues[field.id];
-      if (value === undefined) return [];
-      return {
-        item: item.id,
-        field: field.id,
-        container: item.containerId,
-        ...getValueColumns(field.type, value),
-      };
-    }),
-  );
-  if (rows.length === 0) return;
-  await write.transaction.execute(sql`
+/** The statement that writes the `field_values` rows that mirror the items' JSON. */
+export function buildValueInsert(fields: Field[], items: ValueSource[]): SQL {
+  const rows: object[] = [];
+  for (const { id, containerId, fieldValues: values } of items) {
+    for (const field of fields) {
+      const value = values[field.id];
+      if (value === undefined) continue;
+      const columns = getValueColumns(field.type, value);
+      rows.push({ item: id, field: field.id, container: containerId, ...columns });
+    }
+  }
+  return sql`
     insert into ${fieldValues} (item_id, field_id, container_id, number_value, date_value, text_value, text_sort_key)
     select * from json_to_recordset(${JSON.stringify(rows)}) as value(
-      item uuid, field uuid, container uuid, number numeric, date date, text text, "sortKey" text)`);
+      item uuid, field uuid, container uuid, number numeric, date date, text text, "sortKey" text)`;
+}
+
+/** Call it before deleting the fields that match `where`. */
+export async function deleteValueRows(executor: Executor, where: SQL): Promise<void> {
+  const fieldIds = executor.select({ id: fieldDefs.id }).from(fieldDefs).where(where);
+  await executor.delete(fieldValues).where(sql`${fieldValues.fieldId} = any(array${fieldIds})`);
 }
 
 /** Rewrites the items' rows of `fields`, and leaves those of other fields alone. */
@@ -54,5 +53,5 @@ export async function replaceValueRows(
       fieldValues.fieldId,
       fields.map(({ id }) => id),
     )}`);
-  await insertValueRows(write, fields, items);
+  await write.transaction.execute(buildValueInsert(fields, items));
 }
