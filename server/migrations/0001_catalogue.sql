@@ -45,6 +45,8 @@ CREATE TABLE "collections" (
 	"max_item_length" integer DEFAULT 2000 NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
+	"restored_revision" bigint DEFAULT 0 NOT NULL,
+	"restored_updated_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "collections_owner_role" CHECK ("collections"."owner_role" = 'OWNER')

@@ -30,6 +30,14 @@ test('treats a proxy’s 401 as a network error, and not as an expired sign-in',
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
+test('treats a proxy’s 413 as a refusal', async () => {
+  const adapter = createFailingAdapter(413, '<html>Request Entity Too Large</html>');
+
+  const request = createApiClient({ serverUrl: SERVER_URL, adapter }).request('get', '/health');
+
+  await expect(request).rejects.toMatchObject({ status: 413, code: 'payload_too_large' });
+});
+
 test('ignores a 401 for a token that has been replaced since', async () => {
   let token = 'expired';
   const onUnauthorized = jest.fn();

@@ -33,11 +33,16 @@ const errorBodySchema = z.object({
   details: z.record(z.string(), z.unknown()).optional(),
 });
 
-/** An error page from a proxy or a captive portal becomes a network error, whatever its status. */
+/**
+ * An error page from a proxy or a captive portal becomes a network error. A proxy's 413 does not,
+ * because repeating that request would block the queue for ever.
+ */
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   const { response } = error;
   const body = errorBodySchema.safeParse(response?.data).data;
+  if (response?.status === 413 && !body)
+    return new ApiError(413, 'payload_too_large', error.message);
   if (!response || !body) return createNetworkError(error.message);
 
   const retryAfterMs = (Number(response.headers['retry-after']) || 0) * 1000;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Collection, Container, Field, Item, Role } from '@domain/model';
+import type { RestorePoint } from '@domain/protocol';
 
 import type { ApiClient } from './api_client';
 import { parseResponse } from './api_error';
@@ -22,6 +23,8 @@ export interface FeedPage {
   revision: number;
   epoch: string;
   itemCount: number;
+  /** Absent unless the collection was in a restored backup. */
+  restorePoint?: RestorePoint;
 }
 
 const FEED_TIMEOUT_MS = 120_000;

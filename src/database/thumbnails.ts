@@ -1,8 +1,8 @@
-import { and, eq, gt, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, notInArray } from 'drizzle-orm';
 
 import type { Queryable } from './database';
 import { collections } from './schema/catalogue';
-import { thumbnails } from './schema/photos';
+import { thumbnails, unsentPhotos } from './schema/photos';
 
 const BATCH_SIZE = 24;
 
@@ -43,12 +43,13 @@ export async function markThumbnailsStored(writer: Queryable, photoIds: string[]
     .where(inArray(thumbnails.photoId, photoIds));
 }
 
-/** Removes one batch of the rows that no item refers to, and returns their photo ids. */
+/** Removes one batch of the rows that no item or unsent photo refers to, and returns their photo ids. */
 export async function deleteUnreferencedThumbnails(writer: Queryable): Promise<string[]> {
+  const unsentIds = writer.select({ id: unsentPhotos.id }).from(unsentPhotos);
   const batch = writer
     .select({ photoId: thumbnails.photoId })
     .from(thumbnails)
-    .where(eq(thumbnails.isReferenced, false))
+    .where(and(eq(thumbnails.isReferenced, false), notInArray(thumbnails.photoId, unsentIds)))
     .limit(BATCH_SIZE);
   const rows = await writer
     .delete(thumbnails)

@@ -1,8 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Queryable } from './database';
+import { items } from './schema/catalogue';
 import { thumbnails, unsentPhotos, type UnsentPhoto } from './schema/photos';
-import { drafts } from './schema/sync';
+import { drafts, pendingChanges } from './schema/sync';
 
 /** Sorted by `displayIndex`, so covers upload first. Without `itemId`, those of every item. */
 export function readUnsentPhotos(reader: Queryable, itemId?: string): Promise<UnsentPhoto[]> {
@@ -23,6 +24,15 @@ export async function updateUnsentPhoto(
 
 export async function deleteUnsentPhoto(writer: Queryable, id: string): Promise<void> {
   await writer.delete(unsentPhotos).where(eq(unsentPhotos.id, id));
+}
+
+/** Fails each photo whose item is gone, unless a problem can still create that item. */
+export async function failOrphanedPhotos(writer: Queryable): Promise<void> {
+  await writer.run(sql`UPDATE ${unsentPhotos} SET error_code = 'not_found'
+    WHERE error_code IS NULL
+      AND NOT EXISTS (SELECT 1 FROM ${items} WHERE id = item_id)
+      AND item_id NOT IN (
+        SELECT change ->> 'id' FROM ${pendingChanges} WHERE change ->> 'kind' = 'item.create')`);
 }
 
 export interface UnsentPhotoEdits {

@@ -34,7 +34,9 @@ export async function getDatabaseFileName(
   email: string,
 ): Promise<string> {
   const key = `database:${serverUrl}:${email.toLowerCase()}`;
-  const fileName = (await settingsStorage.getItem(key)) ?? `${createId()}.db`;
+  const storedName = await settingsStorage.getItem(key);
+  if (storedName !== null) return storedName;
+  const fileName = `${createId()}.db`;
   await settingsStorage.setItem(key, fileName);
   return fileName;
 }

@@ -7,18 +7,15 @@ import { readUnsentPhotos, writeUnsentPhotoEdits } from '@/database/unsent_photo
 import type { PhotoSyncContext } from '@/sync/photos/photo_sync_context';
 import { syncThumbnails } from '@/sync/photos/thumbnail_downloads';
 import { uploadUnsentPhotos } from '@/sync/photos/uploads';
+import { listProblems } from '@/sync/problems';
 
 import { FakePhotoFiles } from '../../dev/fakes/fake_photo_files';
 import { ApiAccount } from '../support/api_account';
 import { buildCollectionCreation, buildItemCreation } from '../support/changes';
 import { FaultyNetwork } from '../support/faulty_network';
+import { ONE_PIXEL_GIF } from '../support/images';
 import { ServerProcess } from '../support/server_process';
 import { createTestDevice } from '../support/test_device';
-
-const ONE_PIXEL_GIF = Buffer.from(
-  'R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7',
-  'base64',
-);
 
 let server: ServerProcess;
 beforeAll(async () => {
@@ -139,6 +136,29 @@ describe('uploadUnsentPhotos', () => {
     fixture.network.chooseFault = () => 'droppedRequest';
     await uploadUnsentPhotos(fixture);
     expect(await fixture.listUnsentPhotos()).toMatchObject([{ failureCount: 0, errorCode: null }]);
+  });
+
+  it('fails a photo only once the rejected creation of its item is discarded', async () => {
+    const { database, engine, collectionId, syncAndUpload, listUnsentPhotos } =
+      await createFixture();
+    const creation = buildItemCreation(randomUUID());
+    const addedIds = [randomUUID()];
+    const edits = {
+      collectionId,
+      itemId: creation.id,
+      addedIds,
+      removedIds: [],
+      finalIds: addedIds,
+    };
+    await engine.submit(collectionId, creation);
+    await writeUnsentPhotoEdits(database.reader, edits);
+    await syncAndUpload();
+    expect(await listUnsentPhotos()).toMatchObject([{ errorCode: null }]);
+
+    for (const { id } of await listProblems(database.reader)) await engine.discardProblem(id);
+    await syncAndUpload();
+
+    expect(await listUnsentPhotos()).toMatchObject([{ errorCode: 'not_found' }]);
   });
 
   it('does not repeat an upload that the server refuses', async () => {

@@ -1,5 +1,8 @@
+import assert from 'node:assert/strict';
+
 import type { Change } from '@/database/change';
 import { ChangeError } from '@/database/change_error';
+import type { Queryable } from '@/database/database';
 import { type ChangeSummary, listProblems, listQueuedChanges } from '@/sync/problems';
 
 import { FaultyNetwork } from '../support/faulty_network';
@@ -31,12 +34,17 @@ export class SimulatedDevice {
 
   /** Does nothing if the app refuses the changes, as it does for a user without the role. */
   async save(collectionId: string, changes: Change | Change[]): Promise<void> {
+    // Inside the transaction, no overlapping sync can take a change from the queue unrecorded.
+    const withinTransaction = async (transaction: Queryable): Promise<void> => {
+      const expectedCount = this.savedChanges.size + [changes].flat().length;
+      await this.recordQueue(transaction);
+      assert.equal(this.savedChanges.size, expectedCount, 'A saved change is not in the queue.');
+    };
     try {
-      await this.app.engine.submit(collectionId, changes);
+      await this.app.engine.submit(collectionId, changes, { withinTransaction });
     } catch (error) {
       if (!(error instanceof ChangeError)) throw error;
     }
-    await this.recordQueue();
   }
 
   /** Kills the app: the requests under way still reach the server, but nothing stores their result. */
@@ -54,15 +62,15 @@ export class SimulatedDevice {
 
   async retryProblem(problemId: string): Promise<void> {
     await this.app.engine.retryProblem(problemId);
-    await this.recordQueue();
+    await this.recordQueue(this.app.database.reader);
   }
 
   async dispose(): Promise<void> {
     await this.options.sqlite.deleteDatabase('device.db');
   }
 
-  private async recordQueue(): Promise<void> {
-    for (const { id, change } of await listQueuedChanges(this.app.database.reader)) {
+  private async recordQueue(database: Queryable): Promise<void> {
+    for (const { id, change } of await listQueuedChanges(database)) {
       this.savedChanges.set(id, change);
     }
   }

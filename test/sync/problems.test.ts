@@ -48,6 +48,19 @@ describe('a conflict', () => {
     });
   });
 
+  test('keeps a tag that was pulled while the editor was open', async () => {
+    const { phone, tablet, item, collectionId } = await createSyncedPhones(getServer());
+    await tablet.submitAndSync(buildItemUpdate(item, { tags: ['rare', 'gold'] }));
+    await phone.sync();
+    const change = buildItemUpdate(item, { tags: ['rare', 'worn'] });
+    await phone.app.engine.submit(collectionId, change, { previousTags: item.tags });
+    await phone.sync();
+
+    await phone.retryProblems();
+
+    expect((await phone.getItem(item.id)).tags).toEqual(['rare', 'gold', 'worn']);
+  });
+
   test('is reapplied on top of an edit that was pulled after it', async () => {
     const { phone, tablet, item } = await createSyncedPhones(getServer());
     await tablet.submitAndSync(buildItemUpdate(item, { name: 'Theirs' }));

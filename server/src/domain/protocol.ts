@@ -18,6 +18,12 @@ export interface Acknowledgement {
   conflictItemIds?: string[];
 }
 
+/** A collection's last write in a restored database backup. Later writes of that epoch are lost. */
+export interface RestorePoint {
+  revision: number;
+  updatedAt: string;
+}
+
 /** The live socket's only message from the server. */
 export interface RevisionHint {
   collectionId: string;

@@ -89,6 +89,7 @@ export function useEditorSession(sources: EditorSources): EditorSession {
         changes: buildDraftChanges(savedDraft, context),
         edits: savedDraft.photoEdits,
         draftKey: getDraftKey(params),
+        previousTags: draft.base.tags,
         replacedProblemId: params.rejectedChangeId,
       });
     },

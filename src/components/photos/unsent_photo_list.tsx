@@ -41,7 +41,8 @@ async function discardPhoto(photoId: string): Promise<void> {
 function UnsentPhotoRow({ photo }: { photo: UnsentPhoto }): ReactElement {
   const styles = useStyles();
   const item = useItem(photo.collectionId, photo.itemId).data;
-  const problemCode = item === null ? 'not_found' : photo.errorCode;
+  const problemCode = photo.errorCode;
+  const waitingText = item === null ? 'Waiting for its item to be sent' : 'Waiting to upload';
   const discardButton = (
     <IconButton
       icon="trash-can-outline"
@@ -52,7 +53,7 @@ function UnsentPhotoRow({ photo }: { photo: UnsentPhoto }): ReactElement {
   return (
     <ListRow
       title={item?.name ?? 'Photo'}
-      subtitle={problemCode ? describeUploadFailure(problemCode) : 'Waiting to upload'}
+      subtitle={problemCode ? describeUploadFailure(problemCode) : waitingText}
       leading={
         <View style={styles.thumbnail}>
           <PhotoImage photo={createLocalPhoto(photo.id)} fallback={<UnavailablePhoto />} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { showErrorToast } from '@/components/ui/toast';
 import { getPhotoAccess } from '@/hooks/photo_store';
+import { LOST_PHOTO_CODE } from '@/sync/feed/lost_photos';
 import type { ItemPhoto } from '@/sync/photos/item_photos';
 import { MAX_PHOTOS_PER_ITEM } from '@domain/photos';
 
@@ -11,6 +12,7 @@ const REASONS: Record<string, string> = {
   photo_too_large: 'The photo is too large.',
   invalid_photo: 'The photo is damaged. Remove it and add it again.',
   forbidden: 'You can no longer edit this collection.',
+  [LOST_PHOTO_CODE]: 'The server lost this photo. Retry uploads the smaller copy on this phone.',
   not_found: 'The item no longer exists.',
 };
 

@@ -1,12 +1,18 @@
-import { and, eq, max, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
+import type { RestorePoint } from '@domain/protocol';
 import { hasPermission } from '@domain/roles';
 import { indexById } from '@domain/tree';
 
 import type { FeedPage } from '@/api/sync';
 import type { Change } from '@/database/change';
 import type { Queryable } from '@/database/database';
-import { type FeedState, ownVersions, pendingChanges } from '@/database/schema/sync';
+import {
+  type FeedState,
+  ownVersions,
+  pendingChanges,
+  type SyncedTableName,
+} from '@/database/schema/sync';
 import type { CollectionRows } from '@/database/writes/collection_rows';
 import type { RowSet } from '@/database/writes/row_set';
 
@@ -17,9 +23,17 @@ import type { SyncContext } from '../sync_context';
 import {
   redoCollectionEdits,
   redoContainerEdits,
+  redoDeletions,
   redoFieldEdits,
   redoItemEdits,
+  redoTrashRestores,
+  type RowPair,
 } from './lost_changes';
+import { recordLostPhotos } from './lost_photos';
+import { listUnconfirmedIds } from './unconfirmed_rows';
+
+/** Stands in for a collection that the backup lacked, and that its owner has since sent again. */
+const EMPTY_RESTORE_POINT: RestorePoint = { revision: 0, updatedAt: '' };
 
 /** Everything that a restore took from one collection forms one problem. */
 function getProblemId(collectionId: string): string {
@@ -28,7 +42,7 @@ function getProblemId(collectionId: string): string {
 
 /**
  * Withdraws the changes that were made for the previous epoch, and returns the last revision of it
- * that the device knew. An acknowledged change is withdrawn too, since the backup may lack it.
+ * that the device pulled. An acknowledged change is withdrawn too, since the backup may lack it.
  */
 export async function withdrawPendingChanges(
   transaction: Queryable,
@@ -38,10 +52,6 @@ export async function withdrawPendingChanges(
     eq(pendingChanges.collectionId, collectionId),
     ne(pendingChanges.status, 'failed'),
   );
-  const [acknowledged] = await transaction
-    .select({ revision: max(pendingChanges.acknowledgedRevision) })
-    .from(pendingChanges)
-    .where(isApplied);
   await transaction
     .update(pendingChanges)
     .set({
@@ -51,7 +61,7 @@ export async function withdrawPendingChanges(
     })
     .where(isApplied);
   await transaction.delete(ownVersions).where(eq(ownVersions.collectionId, collectionId));
-  return Math.max(revision, revisionBeforeRestore ?? 0, acknowledged?.revision ?? 0);
+  return Math.max(revision, revisionBeforeRestore ?? 0);
 }
 
 /** Call it while `rows` still holds the lost rows, whose names the problem shows. */
@@ -76,35 +86,54 @@ export async function recordLostChanges(
     problemId: getProblemId(collectionId),
     failure: { type: 'serverRestored', code: LOST_ROW_CODE, details: {} },
   });
+
+  const lostItemIds = changes.flatMap((change) => (change.kind === 'item.create' ? change.id : []));
+  const lostItems = await rows.items.getMany(lostItemIds);
+  await recordLostPhotos(
+    rows,
+    lostItems.map((known) => ({ known })),
+  );
 }
 
-async function compareRows<Row extends { id: string }>(
+/** Omits the rows that an earlier page of this download has already replaced. */
+async function pairRows<Row extends { id: string }>(
+  { transaction, collectionId }: CollectionRows,
+  tableName: SyncedTableName,
   rowSet: RowSet<Row>,
   restoredRows: readonly Row[],
-  redoEdits: (known: Row, restored: Row) => Change[],
-): Promise<Change[]> {
-  const knownRows = indexById(await rowSet.getMany(restoredRows.map((row) => row.id)));
+): Promise<RowPair<Row>[]> {
+  const restoredIds = restoredRows.map((row) => row.id);
+  const ids = await listUnconfirmedIds(transaction, collectionId, tableName, restoredIds);
+  const knownRows = indexById(await rowSet.getMany(ids));
   return restoredRows.flatMap((restored) => {
     const known = knownRows.get(restored.id);
-    return known ? redoEdits(known, restored) : [];
+    return known ? [{ known, restored }] : [];
   });
 }
 
-/** The edits that the device's rows contain and the restored server's `page` lacks. */
-export async function findLostEdits(
+/** Records what the device's rows contain and the restored server's `page` lacks. */
+export async function recordLostEdits(
+  context: SyncContext,
   rows: CollectionRows,
   page: FeedPage,
   revisionBeforeRestore: number,
-): Promise<Change[]> {
-  const itemChanges = await compareRows(rows.items, page.items, redoItemEdits);
-  // The other rows have no version. They may differ because the device was behind the backup.
-  if (revisionBeforeRestore <= page.revision) return itemChanges;
+): Promise<void> {
+  const point = page.restorePoint ?? EMPTY_RESTORE_POINT;
+  const itemPairs = await pairRows(rows, 'items', rows.items, page.items);
+  const containerPairs = await pairRows(rows, 'containers', rows.containers, page.containers);
+  await recordLostChanges(context, rows, [
+    ...itemPairs.flatMap((pair) => redoItemEdits(pair, point)),
+    ...redoDeletions(containerPairs, itemPairs, point),
+  ]);
+  // The rest has no timestamp, and also differs when the device was behind the backup.
+  if (revisionBeforeRestore <= point.revision) return;
 
   const collection = await rows.getCollection();
-  return [
+  await recordLostChanges(context, rows, [
     ...(collection ? redoCollectionEdits(collection, page.collection) : []),
-    ...(await compareRows(rows.fields, page.fields, redoFieldEdits)),
-    ...(await compareRows(rows.containers, page.containers, redoContainerEdits)),
-    ...itemChanges,
-  ];
+    ...(await pairRows(rows, 'fields', rows.fields, page.fields)).flatMap(redoFieldEdits),
+    ...containerPairs.flatMap(redoContainerEdits),
+    ...redoTrashRestores([...containerPairs, ...itemPairs], point),
+  ]);
+  await recordLostPhotos(rows, itemPairs);
 }

@@ -12,7 +12,7 @@ import { commitAndPublish, type SyncContext } from '../sync_context';
 import { readDownloads } from '../sync_store';
 import { readFeedState, writeFeedState } from './feed_states';
 import { recreateContainers, recreateFields, recreateItems } from './lost_changes';
-import { findLostEdits, recordLostChanges, withdrawPendingChanges } from './server_restore';
+import { recordLostChanges, recordLostEdits, withdrawPendingChanges } from './server_restore';
 import { markRowsUnconfirmed, takeUnconfirmedIds } from './unconfirmed_rows';
 
 const CONTENT_TABLE_NAMES = ['fields', 'containers', 'items'] as const;
@@ -97,8 +97,7 @@ async function writePage(
   if (!page.hasMore) await deleteConfirmedChanges(transaction, page);
   const dataChange = await rebuildCollection(context, transaction, collectionId, async (rows) => {
     if (revisionBeforeRestore !== null) {
-      const lostEdits = await findLostEdits(rows, page, revisionBeforeRestore);
-      await recordLostChanges(context, rows, lostEdits);
+      await recordLostEdits(context, rows, page, revisionBeforeRestore);
     }
     await applyPage(rows, page);
     if (state.isDownloaded) return;

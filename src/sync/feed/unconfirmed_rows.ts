@@ -39,3 +39,23 @@ export async function takeUnconfirmedIds(
     .returning({ id: unconfirmedRows.id });
   return rows.map((row) => row.id);
 }
+
+/** The marked ids among `ids`. */
+export async function listUnconfirmedIds(
+  transaction: Queryable,
+  collectionId: string,
+  tableName: SyncedTableName,
+  ids: readonly string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: unconfirmedRows.id })
+    .from(unconfirmedRows)
+    .where(
+      and(
+        eq(unconfirmedRows.collectionId, collectionId),
+        eq(unconfirmedRows.tableName, tableName),
+        isOneOf(unconfirmedRows.id, ids),
+      ),
+    );
+  return rows.map((row) => row.id);
+}

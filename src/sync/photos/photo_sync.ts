@@ -48,6 +48,7 @@ export function startPhotoSync(options: PhotoSyncOptions): PhotoSync {
   const { database, api, engine, directories, network } = options;
   const timers = new Set<ReturnType<typeof setTimeout>>();
   let isStopped = false;
+  let publishedJson: string | undefined;
 
   function canTransfer(): boolean {
     const { isServerReachable, isSignInRequired } = engine.store.getState();
@@ -92,7 +93,9 @@ export function startPhotoSync(options: PhotoSyncOptions): PhotoSync {
   async function publishUnsentPhotos(): Promise<void> {
     try {
       const photos = await readUnsentPhotos(database.reader);
-      if (!isStopped) options.onUnsentPhotos(photos);
+      const json = JSON.stringify(photos);
+      if (!isStopped && json !== publishedJson) options.onUnsentPhotos(photos);
+      publishedJson = json;
     } catch (error) {
       reportError(error);
     }
@@ -117,6 +120,7 @@ export function startPhotoSync(options: PhotoSyncOptions): PhotoSync {
   }
 
   const unsubscribe = engine.store.subscribe((state, previousState) => {
+    if (state.problemCount !== previousState.problemCount) requestUploads();
     if (state.lastSyncedAt === previousState.lastSyncedAt) return;
     requestUploads();
     requestThumbnails();

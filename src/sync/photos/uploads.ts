@@ -2,9 +2,15 @@ import { ApiError, hasStatus } from '@/api/api_error';
 import { uploadPhoto } from '@/api/photos';
 import { readItem } from '@/database/queries/items';
 import type { UnsentPhoto } from '@/database/schema/photos';
-import { deleteUnsentPhoto, readUnsentPhotos, updateUnsentPhoto } from '@/database/unsent_photos';
+import {
+  deleteUnsentPhoto,
+  failOrphanedPhotos,
+  readUnsentPhotos,
+  updateUnsentPhoto,
+} from '@/database/unsent_photos';
 import { MAX_PHOTO_UPLOAD_RETRIES } from '@domain/photos';
 
+import { listPendingChanges } from '../queue/pending_changes';
 import { findPrecedingSentId } from './item_photos';
 import type { PhotoSyncContext } from './photo_sync_context';
 
@@ -31,12 +37,15 @@ async function sendPhoto(context: PhotoSyncContext, photo: UnsentPhoto): Promise
   const { api, database, engine, directories } = context;
   const { id, itemId, collectionId } = photo;
   // A queued removal may free the slot that this photo needs.
-  if (engine.store.getState().queuedCount > 0) await engine.syncCollection(collectionId, 0);
+  const [queuedEntry] = await listPendingChanges(database.reader, collectionId, ['queued'], 1);
+  if (queuedEntry) await engine.syncCollection(collectionId, 0);
 
   const placement = await readPlacement(context, photo);
   if (!placement) return;
   if (!placement.isDelivered) {
-    await uploadPhoto(api, directories.originals, { id, itemId, afterId: placement.afterId });
+    // Of a photo that a restore lost, only the thumbnail remains.
+    const directory = directories.originals.findUri(id) ? 'originals' : 'thumbnails';
+    await uploadPhoto(api, directories[directory], { id, itemId, afterId: placement.afterId });
     if (!(await engine.syncCollection(collectionId))) return;
 
     const newPlacement = await readPlacement(context, photo);
@@ -83,6 +92,8 @@ async function sendWithRetries(context: PhotoSyncContext, photo: UnsentPhoto): P
 
 /** Uploads, one at a time, each photo that has attempts left and whose item the server has. */
 export async function uploadUnsentPhotos(context: PhotoSyncContext): Promise<void> {
+  await failOrphanedPhotos(context.database.reader);
+  context.onUnsentPhotosChange();
   for (const photo of await readUnsentPhotos(context.database.reader)) {
     if (!context.canTransfer()) return;
     if (photo.errorCode || !(await context.engine.isItemOnServer(photo.itemId))) continue;

@@ -19,6 +19,8 @@ export interface SubmitOptions {
   draftKey?: string;
   /** The problem whose change is being fixed. Its dependents are queued again. */
   replacedProblemId?: string;
+  /** The tags on which an item's editor opened, which a pull may have changed since. */
+  previousTags?: string[];
 }
 
 /** A change that is queued again unaltered keeps its `id`, so that it can only apply once. */
@@ -28,6 +30,8 @@ export interface QueueRequest {
   needsValidation?: boolean;
   /** Replaces the pulled revision as the base of a container deletion. */
   seenRevision?: number;
+  /** Replaces the stored tags as the base of an item's edit. */
+  previousTags?: string[];
 }
 
 /** Applies `requests` to the tables and appends them to the queue. */
@@ -39,10 +43,11 @@ export async function enqueueChanges(
   const queuedAt = new Date().toISOString();
   const entries: NewPendingChange[] = [];
   await rows.fields.getAll();
-  for (const { id = createId(), change, needsValidation, seenRevision } of requests) {
+  for (const { id = createId(), change, needsValidation, seenRevision, previousTags } of requests) {
     if (needsValidation) await validateChange(rows, change);
     const context = await captureChangeContext(rows, change);
     context.seenRevision = seenRevision ?? context.seenRevision;
+    if (context.previousTags && previousTags) context.previousTags = previousTags;
     entries.push({ id, collectionId: rows.collectionId, change, context, queuedAt });
     await applyChange(rows, change, { author: user, queuedAt });
   }
@@ -54,13 +59,13 @@ export function submitChanges(
   context: SyncContext,
   collectionId: string,
   changes: readonly Change[],
-  { withinTransaction, draftKey, replacedProblemId }: SubmitOptions,
+  { withinTransaction, draftKey, replacedProblemId, previousTags }: SubmitOptions,
 ): Promise<void> {
   return commitAndPublish(context, async (transaction) => {
     const rows = new CollectionRows(transaction, collectionId);
     const replaced = replacedProblemId ? await takeProblem(transaction, replacedProblemId) : [];
     const dataChange = await enqueueChanges(context, rows, [
-      ...changes.map((change) => ({ change, needsValidation: true })),
+      ...changes.map((change) => ({ change, needsValidation: true, previousTags })),
       ...replaced.filter(({ id }) => id !== replacedProblemId),
     ]);
     await checkLimits(rows, changes);

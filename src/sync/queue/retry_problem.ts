@@ -1,11 +1,14 @@
+import { applyItemPatch, diffItemContent } from '@domain/item_edits';
+
 import type { Change } from '@/database/change';
 import type { PendingChange } from '@/database/schema/sync';
 import { CollectionRows } from '@/database/writes/collection_rows';
 
+import { discardLostPhotos, retryLostPhotos } from '../feed/lost_photos';
 import { commitAndPublish, type SyncContext } from '../sync_context';
 import { readConflict } from './conflicts';
 import { enqueueChanges, type QueueRequest } from './enqueue';
-import { takeProblem } from './problem_entries';
+import { LOST_ROW_CODE, takeProblem } from './problem_entries';
 
 /** Another device may have sent the same lost row already. */
 async function isAlreadyCreated(rows: CollectionRows, change: Change): Promise<boolean> {
@@ -13,6 +16,24 @@ async function isAlreadyCreated(rows: CollectionRows, change: Change): Promise<b
   if (change.kind === 'field.create') return (await rows.fields.get(change.id)) !== null;
   if (change.kind === 'container.create') return (await rows.containers.get(change.id)) !== null;
   return change.kind === 'item.create' && (await rows.items.get(change.id)) !== null;
+}
+
+/** Versions and revisions from before a restore mean nothing to the server. */
+async function createResendRequests(
+  rows: CollectionRows,
+  { id, change, failure }: PendingChange,
+): Promise<QueueRequest[]> {
+  if (await isAlreadyCreated(rows, change)) return [];
+  if (change.kind === 'container.delete') return [{ id, change, seenRevision: 0 }];
+  if (change.kind !== 'item.update') return [{ id, change }];
+
+  const item = await rows.items.get(change.id);
+  if (failure?.code !== LOST_ROW_CODE) {
+    return [{ id, change: { ...change, baseVersion: item?.version ?? 0 } }];
+  }
+  const patch = item && diffItemContent(item, applyItemPatch(item, change.properties));
+  const isAlreadyApplied = patch !== null && Object.keys(patch).length === 0;
+  return isAlreadyApplied ? [] : [{ id, change }];
 }
 
 async function createRetryRequests(
@@ -35,12 +56,7 @@ async function createRetryRequests(
     // A failed creation may have gathered later edits, so it is no longer the change that was sent.
     return [change.kind === 'item.create' ? { change } : { id, change }];
   }
-
-  if (await isAlreadyCreated(rows, change)) return [];
-  if (change.kind !== 'item.update') return [{ id, change }];
-  // Versions from before the restore mean nothing to the server.
-  const baseVersion = (await rows.items.get(change.id))?.version ?? 0;
-  return [{ id, change: { ...change, baseVersion } }];
+  return createResendRequests(rows, entry);
 }
 
 /** Queues a problem's changes again, and returns the id of their collection. */
@@ -54,6 +70,9 @@ export async function retryProblem(
     collectionId = entries[0]?.collectionId;
     if (collectionId === undefined) return null;
 
+    if (entries[0]?.failure?.type === 'serverRestored') {
+      await retryLostPhotos(transaction, collectionId);
+    }
     const rows = new CollectionRows(transaction, collectionId);
     const requests: QueueRequest[] = [];
     for (const entry of entries)
@@ -65,7 +84,10 @@ export async function retryProblem(
 
 export function discardProblem(context: SyncContext, problemId: string): Promise<void> {
   return commitAndPublish(context, async (transaction) => {
-    await takeProblem(transaction, problemId);
+    const [entry] = await takeProblem(transaction, problemId);
+    if (entry?.failure?.type === 'serverRestored') {
+      await discardLostPhotos(transaction, entry.collectionId);
+    }
     return null;
   });
 }

@@ -46,6 +46,9 @@ export const collections = pgTable(
     revision: defineRevision().default(0),
     /** Incremented when devices must download the collection again. */
     generation: integer().notNull().default(0),
+    /** `revision` and `updatedAt` as the last database restore left them. */
+    restoredRevision: defineRevision().default(0),
+    restoredUpdatedAt: defineTimestamp(),
     createdAt: defineTimestamp().notNull().defaultNow(),
     updatedAt: defineTimestamp().notNull().defaultNow(),
   },

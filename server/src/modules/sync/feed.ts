@@ -48,7 +48,7 @@ export function readFeedPage(database: Database, request: FeedRequest): Promise<
     const tombstones = await readTombstones(query);
     const tables = [containers, items, tombstones];
 
-    const { revision, itemCount } = access.collection;
+    const { revision, itemCount, restoredRevision, restoredUpdatedAt } = access.collection;
     const end = getPositionAfter(revision);
     const page = {
       collection: await selectCollection(snapshot, collectionId, userId),
@@ -67,6 +67,9 @@ export function readFeedPage(database: Database, request: FeedRequest): Promise<
       revision,
       epoch,
       itemCount,
+      ...(restoredUpdatedAt && {
+        restorePoint: { revision: restoredRevision, updatedAt: restoredUpdatedAt.toISOString() },
+      }),
     };
     return encodePage(page, items.rows);
   });

@@ -29,6 +29,10 @@ export const feedPageSchema = z.object({
   revision: z.int(),
   epoch: z.string(),
   itemCount: z.int(),
+  restorePoint: z
+    .object({ revision: z.int(), updatedAt: z.string() })
+    .optional()
+    .describe('The state of the collection in the last restored database backup'),
 });
 export type FeedPage = z.infer<typeof feedPageSchema>;
 
