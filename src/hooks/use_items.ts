@@ -7,9 +7,8 @@ import {
   countContainerItems,
   readContainerItemPage,
 } from '@/database/queries/container_items';
-import type { LocatedItem } from '@/database/queries/container_paths';
 import type { KeysetCursor } from '@/database/queries/item_order';
-import { readItem, readItemsByBarcode } from '@/database/queries/items';
+import { readItem } from '@/database/queries/items';
 import type { Item } from '@domain/model';
 
 import { useDatabaseQuery } from './use_database_query';
@@ -42,18 +41,5 @@ export function useContainerItemCount(set: ContainerItemSet): UseQueryResult<num
     read: (reader) => countContainerItems(reader, set),
     isAffectedBy: (change) => affectsItemSet(change, set),
     keepsPreviousData: true,
-  });
-}
-
-/** A `collectionId` of `null` covers every collection of which the user is a member. */
-export function useItemsByBarcode(
-  collectionId: string | null,
-  barcode: string,
-): UseQueryResult<LocatedItem[]> {
-  return useDatabaseQuery({
-    queryKey: ['itemsByBarcode', collectionId, barcode],
-    collectionId: collectionId ?? undefined,
-    read: (reader) => readItemsByBarcode(reader, collectionId, barcode),
-    isAffectedBy: () => true,
   });
 }

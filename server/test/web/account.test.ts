@@ -132,3 +132,26 @@ test("does not show the invitee's address on the invitation", async () => {
   expect(body).toContain('invited you');
   expect(body).not.toContain(invitee.email);
 });
+
+test('ends the invitation page together with the membership', async () => {
+  const { collectionId, invitee, url } = await createInvite();
+  await createVisitor(server, invitee).openPage(url);
+
+  await invitee.request('DELETE', `/collections/${collectionId}/members/${invitee.id}`);
+
+  expect((await anonymous.openPage(url)).statusCode).toBe(410);
+});
+
+test('attaches an invite on the home page of a visitor who is already signed in', async () => {
+  const { collectionId, invitee } = await createInvite();
+
+  const { body } = await createVisitor(server, invitee).openPage('/');
+
+  expect(body).toContain(`/c/${collectionId}`);
+});
+
+test('refuses a large body without a session', async () => {
+  const response = await anonymous.submitForm('/sign-in', { email: 'x'.repeat(200_000) });
+
+  expect(response.statusCode).toBe(413);
+});

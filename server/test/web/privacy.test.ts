@@ -130,3 +130,14 @@ test('does not accept the session cookie on the API', async () => {
 
   expect(response.statusCode).toBe(401);
 });
+
+test('leaves a malformed image address out of the link preview', async () => {
+  const { id } = await createCollection(owner, { isPublic: true });
+  const item = { id: randomUUID(), collectionId: id, containerId: id, name: 'Cola' };
+  await owner.request('POST', '/items', { ...item, imageUrl: 'https://[cola].jpg' });
+
+  const { body } = await anonymous.openPage(`/c/${id}/items/${item.id}`);
+
+  expect(body).toContain('og:title');
+  expect(body).not.toContain('og:image');
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 import { COLLECTION_COLORS, COLLECTION_ICONS } from '@domain/model';
 
 import { Card } from '@/components/ui/card';
@@ -10,7 +11,6 @@ import { FieldFrame } from '@/components/ui/field_frame';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { createStyles } from '@/theme/create_styles';
-import { COLLECTION_ICON_NAMES } from '@/theme/icons';
 import { useTheme } from '@/theme/theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 import type { Collection } from '@domain/model';
 
 import { Icon } from '@/components/ui/icon';
-import { COLLECTION_ICON_NAMES } from '@/theme/icons';
 import { useTheme } from '@/theme/theme';
 
 export const COVER_HEIGHT = 118;

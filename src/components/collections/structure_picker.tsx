@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 import type { Collection } from '@domain/model';
 
 import { describeError } from '@/api/error_messages';
@@ -15,7 +16,6 @@ import { useReader } from '@/hooks/use_database_query';
 import { useServices } from '@/hooks/use_services';
 import { getCurrencyFormat } from '@/templates/currency_format';
 import { TEMPLATES } from '@/templates/templates';
-import { COLLECTION_ICON_NAMES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
 
 import {

@@ -7,8 +7,8 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty_state';
 import { useIsShortWindow } from '@/components/ui/use_is_short_window';
 import { TEMPLATES } from '@/templates/templates';
-import { COLLECTION_ICON_NAMES } from '@/theme/icons';
 import { spacing } from '@/theme/tokens';
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 
 export function FirstCollectionState(): ReactElement {
   const navigation = useNavigation();

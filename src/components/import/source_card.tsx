@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 import { hasPermission } from '@domain/roles';
 
 import { ActionSheet } from '@/components/ui/action_sheet';
@@ -8,7 +9,6 @@ import { ListRow } from '@/components/ui/list_row';
 import { useCollections } from '@/hooks/use_collections';
 import { useFormatters } from '@/hooks/use_formatters';
 import type { ImportDraftEditor } from '@/hooks/use_import_draft';
-import { COLLECTION_ICON_NAMES } from '@/theme/icons';
 
 import { ReadOptionsSheet } from './read_options_sheet';
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { COLLECTION_ICON_NAMES } from '@domain/collection_icons';
 import type { CollectionColor, CollectionIcon } from '@domain/model';
 
-import { COLLECTION_ICON_NAMES, type IconName } from '@/theme/icons';
+import type { IconName } from '@/theme/icons';
 import { useTheme } from '@/theme/theme';
 import { radius } from '@/theme/tokens';
 

@@ -7,6 +7,7 @@ import { collections, memberships, users } from '../../database/schema/index.ts'
 import type { Collection, Photo, Role } from '../../domain/model.ts';
 import { MAX_SEARCH_QUERY_LENGTH } from '../../domain/limits.ts';
 import { textSchema } from '../../http/schemas.ts';
+import { acceptPendingInvites } from '../../modules/invites/acceptance.ts';
 import { coverPhotos, listPublicCollections } from '../../modules/publishing/public_listing.ts';
 import { appendQuery } from '../paths.ts';
 import { sendPage } from '../rendering.ts';
@@ -43,11 +44,13 @@ function listMemberCollections(executor: Executor, userId: string): Promise<Coll
     .orderBy(desc(collections.updatedAt));
 }
 
-export function registerHomePage(app: App, { database }: Context): void {
+export function registerHomePage(app: App, context: Context): void {
+  const { database } = context;
   app.get(
     '/',
     { config: PAGE_CONFIG, schema: { querystring: querySchema } },
     async (request, reply) => {
+      if (request.session) await acceptPendingInvites(context, request.session.user);
       const userId = findUserId(request);
       const { query } = request.query;
       const [memberCollections, { collections: publicCollections, nextCursor }] = await Promise.all(
