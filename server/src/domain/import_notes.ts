@@ -6,6 +6,7 @@ import {
   MAX_FIELDS_PER_COLLECTION,
   MAX_ITEM_NAME_LENGTH,
   MAX_ITEMS_PER_COLLECTION,
+  MAX_STRING_VALUE_LENGTH,
   MAX_TAGS_PER_ITEM,
 } from './limits.ts';
 import { MAX_IMPORT_CONTAINERS } from './transfer_limits.ts';
@@ -37,6 +38,8 @@ const PROBLEMS = {
   backup_file: () => 'This looks like a backup, not a spreadsheet. Open it with Restore a backup.',
   unclosed_quote: ({ rowNumber }) =>
     `A quotation mark in row ${rowNumber} is never closed. The file may be cut off.`,
+  row_too_long: ({ rowNumber }) =>
+    `Row ${rowNumber} is too long. Check it for a quotation mark that is never closed.`,
   too_large: ({ value }) => `This file is too large. The limit is ${value}.`,
   too_many_rows: () => `A collection holds at most ${formatCount(MAX_ITEMS_PER_COLLECTION)} items.`,
   too_many_columns: () => `A collection has at most ${MAX_FIELDS_PER_COLLECTION} fields.`,
@@ -53,8 +56,10 @@ const PROBLEMS = {
   invalid_quantity: (note) => `${describeCell(note)} is not a whole quantity.`,
   invalid_address: (note) => `${describeCell(note)} is not a web address.`,
   value_too_long: (note) => `${describeCell(note)} is too long. Shorten it or skip the column.`,
+  text_too_long: (note) =>
+    `${describeCell(note)} has more than ${formatCount(MAX_STRING_VALUE_LENGTH)} characters. Shorten it or skip the column.`,
   description_too_long: (note) =>
-    `${describeRows(note)}: a description has at most ${formatCount(MAX_DESCRIPTION_LENGTH)} characters.`,
+    `${describeRows(note)}: a description has at most ${formatCount(MAX_DESCRIPTION_LENGTH)} characters. Shorten it or skip its column.`,
   too_many_tags: (note) => `${describeRows(note)}: an item has at most ${MAX_TAGS_PER_ITEM} tags.`,
   invalid_field: ({ column }) => `${column} needs a name of its own and a valid format.`,
   field_type_mismatch: ({ column }) =>

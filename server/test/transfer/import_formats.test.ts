@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { MAX_IMPORT_BYTES } from '../../src/domain/limits.ts';
+import { MAX_IMPORT_BYTES, MAX_ITEMS_PER_COLLECTION } from '../../src/domain/limits.ts';
+import { MAX_IMPORT_COLUMNS, MEGABYTE } from '../../src/domain/transfer_limits.ts';
 import type { ImportDraft } from '../../src/modules/imports/schemas.ts';
 import { readBody } from '../support/factories.ts';
 import { startTestServer } from '../support/test_server.ts';
@@ -149,10 +150,24 @@ describe('a file that cannot be imported', () => {
     ['damaged_workbook', Buffer.from('504b03040000', 'hex')],
     ['backup_file', '{"format":"vitrine-backup"}'],
     ['too_large', createOversizedArchive()],
+    ['too_many_rows', `Name\n${'a\n'.repeat(MAX_ITEMS_PER_COLLECTION + 1)}`],
+    ['too_many_columns', `Name,Note\n${'a,'.repeat(MAX_IMPORT_COLUMNS + 1)}`],
+    ['row_too_long', `Name,Note\nCoin,${'x'.repeat(2 * MEGABYTE)}`],
   ])('is refused as %s', async (code, content) => {
     const response = await postFile(user, '/imports', await content);
 
     expect(response.json()).toMatchObject({ code: 'import_refused', details: { note: { code } } });
+  });
+
+  it('names the cell that is too long, and the limit', async () => {
+    const { status, message } = await importTable(
+      server,
+      user,
+      `Name,Review\nDune,${'x'.repeat(10_001)}`,
+    );
+
+    expect(status).toBe('failed');
+    expect(message).toContain('in Review, row 2 has more than 10,000 characters');
   });
 
   it('is refused by its declared length, before its body is read', async () => {

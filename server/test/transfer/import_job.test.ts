@@ -46,6 +46,16 @@ describe('an import job', () => {
     ]);
   });
 
+  it('decodes a file name that the phone has percent-encoded', async () => {
+    const user = await createUser(server);
+    const form = new FormData();
+    form.set('file', new Blob(['Name\nThaler']), 'M%C3%BCnzen%20alt.csv');
+
+    const response = await user.request('POST', '/imports', form);
+
+    expect(response.json()).toMatchObject({ collectionName: 'Münzen alt' });
+  });
+
   it('runs in another process than the one that received the file', async () => {
     const user = await createUser(server);
     const { id } = await uploadTable(user, TABLE);

@@ -40,6 +40,7 @@ describe('the proposed target', () => {
     ['img_url', 'https://example.com/a.jpg', 'imageUrl'],
     ['Cover', 'Hardback', 'field'],
     ['CollectionFolder', 'Jazz', 'container'],
+    ['invlocation', 'Attic', 'container'],
     ['Box', 'yes', 'field'],
     ['Rating', '', 'skip'],
   ])('of %s holding "%s" is %s', async (header, cell, target) => {
@@ -65,6 +66,7 @@ describe('the proposed field', () => {
     ['Pieces', ['NA', '12'], 'number', ''],
     ['Price', ['€5', '$5'], 'string', ''],
     ['Set', ['0012', '7140'], 'string', ''],
+    ['Version', ['1.10', '1.1'], 'string', ''],
     ['Sugar', ['5,00', 'Unknown'], 'string', ''],
     ['Added', ['2024-04-28 13:26:17'], 'date', ''],
     ['Date added', ['45410', '45411'], 'date', ''],
@@ -167,6 +169,37 @@ describe('quantities', () => {
     ]);
   });
 
+  it.each([
+    [
+      'a count that is mostly 0',
+      'Name,Status,Qty\nA,In stock,0\nB,Sold,0\nC,In stock,40',
+      [
+        [0, 0],
+        [0, 0],
+        [40, 0],
+      ],
+    ],
+    [
+      'owned copies',
+      'Title,Shelf,Owned Copies\nA,to-read,2\nB,read,3',
+      [
+        [2, 0],
+        [3, 0],
+      ],
+    ],
+    [
+      'a list of statuses',
+      'Title,Collections\nA,"Wishlist, To read"\nB,"Your library, To read"',
+      [
+        [0, 1],
+        [1, 0],
+      ],
+    ],
+    ['a count beside a total with orders', 'Wine,TotalQuantity,Quantity\nA,8,6', [[6, 0]]],
+  ])('follow %s', async (_, content, expected) => {
+    expect(await importQuantities(content)).toEqual(expected);
+  });
+
   it('are totalled in the preview', async () => {
     const { preview } = await uploadTable(user, 'Name,Quantity,Wanted\nA,2,3\nB,,\nC,0,1');
 
@@ -188,6 +221,28 @@ describe('values', () => {
     expect((await readContent(user, collectionId)).collection.levelLabels).toEqual([
       'Theme',
       'Subtheme',
+    ]);
+  });
+
+  it('does not mix two classifications', async () => {
+    const { preview } = await uploadTable(
+      user,
+      'Name,Theme,Subtheme,Category\nA,Town,Police,Normal',
+    );
+
+    expect(preview.items).toMatchObject([{ path: ['Town', 'Police'] }]);
+  });
+
+  it('takes the barcode from another code column when the first is blank', async () => {
+    const content =
+      'Title,ean_isbn13,upc_isbn10\nA,9780060929879,0060929871\nB,,050000463916\nC,,none\nD,9780441172719,';
+    const { collectionId } = await importTable(server, user, content);
+
+    expect((await readItems(user, collectionId)).map(({ barcode }) => barcode)).toEqual([
+      '9780060929879',
+      '050000463916',
+      null,
+      '9780441172719',
     ]);
   });
 

@@ -1,5 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
+import { MAX_ITEMS_PER_COLLECTION } from '../../src/domain/limits.ts';
+import { MEGABYTE } from '../../src/domain/transfer_limits.ts';
 import { createCollection, createField, createItem } from '../support/factories.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser } from '../support/test_user.ts';
@@ -72,6 +74,14 @@ describe('a restore', () => {
     expect(report).toMatchObject({ photoCount: 1, notices: [{ code: 'photo_missing', count: 1 }] });
   });
 
+  it('keeps U+FEFF at the start of a text', async () => {
+    const edited = document.replaceAll('"description":""', '"description":"\uFEFFWorn"');
+
+    const { collectionId } = await restoreFile(server, owner, edited);
+
+    expect((await readItems(owner, collectionId))[0]?.description).toBe('\uFEFFWorn');
+  });
+
   it('reads a document that an editor has reordered, indented and saved with a byte order mark', async () => {
     const properties = Object.entries(JSON.parse(document) as object).reverse();
 
@@ -96,6 +106,16 @@ describe('a backup that cannot be restored', () => {
     ['a missing item', 'invalid_backup', document.replace('"itemCount":2', '"itemCount":3')],
     ['an invalid last item', 'invalid_backup', withDocument(document.replace('10 Francs', ''))],
     ['a container cycle', 'invalid_backup', document.replace('"containers":[]', cycle)],
+    [
+      'an oversized entry',
+      'invalid_backup',
+      document.replace('10 Francs', 'x'.repeat(33 * MEGABYTE)),
+    ],
+    [
+      'too many items',
+      'too_many_rows',
+      document.replace('"items":[', `"items":[${'0,'.repeat(MAX_ITEMS_PER_COLLECTION)}`),
+    ],
     ['a later version', 'newer_backup', document.replace('"version":1', '"version":2')],
     ['a spreadsheet', 'not_a_backup', 'Name,Year\nCoin,1850'],
     ['an archive that expands past the limit', 'too_large', createOversizedArchive()],

@@ -21,6 +21,13 @@ const STREAMED_PATHS = [
   '$.items.*',
 ];
 
+/**
+ * The JSON parser drops U+FEFF at the start of a string. It therefore receives each one as the escape
+ * of an unpaired surrogate, which no valid text contains.
+ */
+const BYTE_ORDER_MARK = '\uFEFF';
+const MARK_SUBSTITUTE = { escape: '\\udfff', pattern: /\udfff/gu };
+
 export function createDamageError(cause: string): ImportError {
   return new ImportError('invalid_backup', { value: cause });
 }
@@ -49,18 +56,24 @@ export async function parseBackup(
     keepStack: false,
     stringBufferSize: 64 * 1024,
   });
+  parser.onToken = (token) => {
+    if (typeof token.value === 'string' && !token.value.isWellFormed())
+      token.value = token.value.replace(MARK_SUBSTITUTE.pattern, BYTE_ORDER_MARK);
+  };
   parser.onValue = ({ key, value }) => {
     if (typeof key === 'number') parsedItems.push(value);
     else if (key) properties[key] = value;
   };
 
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const writer = new RowFileWriter<unknown>(itemFilePath);
   let readBytes = 0;
   let bufferedBytes = 0;
   let itemCount = 0;
   for await (const chunk of readChunks(stream)) {
     try {
-      parser.write(chunk);
+      const text = decoder.decode(chunk, { stream: true });
+      parser.write(text.replaceAll(BYTE_ORDER_MARK, MARK_SUBSTITUTE.escape));
     } catch {
       assertSupportedFormat(properties);
       throw createDamageError('its text is not valid JSON');

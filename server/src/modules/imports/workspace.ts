@@ -1,15 +1,16 @@
 import { createWriteStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { unescape } from 'node:querystring';
 import { pipeline } from 'node:stream/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.ts';
+import { describeImportNote } from '../../domain/import_notes.ts';
 import { truncateText } from '../../domain/text.ts';
 import { formatMegabytes } from '../../domain/transfer_limits.ts';
 import { ApiError } from '../../http/api_error.ts';
 import { normalizeCell } from './cells/cell.ts';
 import { createNote } from './notes.ts';
-import { describeImportNote } from '../../domain/import_notes.ts';
 
 /** A workspace is the directory of one import, restore or export, which every process can reach. */
 
@@ -64,5 +65,6 @@ export async function receiveUpload(
   await createWorkspace(context, id);
   await pipeline(part.file, createWriteStream(getUploadPath(context, id)));
   if (part.file.truncated) throw tooLargeError;
-  return truncateText(normalizeCell(part.filename), MAX_FILE_NAME_LENGTH);
+  // React Native percent-encodes the file name.
+  return truncateText(normalizeCell(unescape(part.filename)), MAX_FILE_NAME_LENGTH);
 }

@@ -12,7 +12,8 @@ const MULTIPLIER = /^(?:[x×] ?(\d+)|(\d+) ?[x×])$/i;
 const WANTED_STATUS =
   /^(on |in )?(wish(ed| ?list(ed)?)?|want(ed| ?list| to \w+)?|to (read|buy|get|watch|play)|need(ed)?|missing|looking for|watch ?list|(pre ?|on )order|(pre ?)?ordered|wunschliste|gesucht)$/;
 const FORMER_STATUS =
-  /^(sold|traded|lost|given away|gone|consumed|disposed|prev(iously)? ?owned|not (owned|in collection)|verkauft)$/;
+  /^(sold|traded|lost|given away|gone|consumed|disposed|prev(iously)? ?owned|not (owned|in collection)|(\w+ but )?unowned|verkauft)$/;
+const HELD_STATUS = /^(own(ed)?|have|(in |my |your )?(collection|library))$/;
 
 /** Reads a count, or a yes/no flag as 1 or 0. */
 export function readQuantityCell(cell: Cell, decimalMark: DecimalMark): number | null {
@@ -25,8 +26,11 @@ export function readQuantityCell(cell: Cell, decimalMark: DecimalMark): number |
   return multiplier && Number(multiplier[1] ?? multiplier[2]);
 }
 
+/** A cell may list several statuses, as in `Wishlist, To read`. One that says held decides. */
 export function guessStatusMeaning(status: string): StatusMeaning {
-  const words = foldHeader(status);
-  if (WANTED_STATUS.test(words)) return 'wanted';
-  return FORMER_STATUS.test(words) ? 'neither' : 'held';
+  const parts = status.split(/[,;|]/).map(foldHeader);
+  const hasPart = (pattern: RegExp): boolean => parts.some((part) => pattern.test(part));
+  if (hasPart(HELD_STATUS)) return 'held';
+  if (hasPart(WANTED_STATUS)) return 'wanted';
+  return hasPart(FORMER_STATUS) ? 'neither' : 'held';
 }

@@ -26,7 +26,8 @@ export const HEADER_PATTERNS = {
   ),
   quantityHeld: compilePatterns(
     `${COUNT_WORD} ?${HELD_WORD}|${HELD_WORD} ?${COUNT_WORD}`,
-    `(total |item |card )?${COUNT_WORD}|number of copies`,
+    `(item |card )?${COUNT_WORD}|number of copies`,
+    `total ${COUNT_WORD}`,
     `(i |is )?${HELD_WORD}|stock|bottles|amount`,
   ),
   quantityWanted: compilePatterns(
@@ -57,19 +58,23 @@ export const LOCATION_PATTERNS = compilePatterns(
     'folder|binder|cabinet|bookcase|rack|ordner|dossier|carpeta|sub ?location',
     'sub ?folder|shelf|drawer|regal',
     'box|bin|tray|crate',
-  ].map((words) => `(collection |storage |my )?(${words})( ?name)?`),
+  ].map((words) => `(collection |storage |inv |inventory |my )?(${words})( ?name)?`),
   '(container )?level ?\\d',
 );
 
-/** Headers of classifications, from the outermost level to the innermost. */
+/** Headers of classifications, each from the outermost level to the innermost. */
+export const THEME_PATTERNS = compilePatterns('theme( ?name)?', '(sub|sous) ?theme( ?name)?');
 export const CATEGORY_PATTERNS = compilePatterns(
   'collection',
-  '(category|theme|kategorie|categorie|categoria)( ?name)?',
-  '(sub|unter|sous) ?(category|theme|kategorie|categorie|categoria)( ?name)?',
+  '(category|kategorie|categorie|categoria)( ?name)?',
+  '(sub|unter|sous) ?(category|kategorie|categorie|categoria)( ?name)?',
 );
 
 export const IDENTIFIER_HEADER =
   /(^| )(id|uuid|guid|sku|ref|reference|code|key|num|number|no|nr|catalog|catalogue|serial)$|(nummer|objectid)$|^(isbn|ean|upc)/;
+
+/** Columns in which a point separates parts, so that `1.10` is not `1.1`. */
+export const DOTTED_CODE_HEADER = /(^| )(version|dewey|ddc)( |$)/;
 
 export const FLAG_HEADER = new RegExp(`^(i |is )?${HELD_WORD}$`);
 export const OWNERSHIP_HEADER = new RegExp(`(^| |qty)${HELD_WORD}( |$)`);

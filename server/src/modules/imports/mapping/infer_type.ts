@@ -11,9 +11,11 @@ import {
 } from './column_profile.ts';
 import {
   DATE_HEADER,
+  DOTTED_CODE_HEADER,
   FLAG_HEADER,
   foldHeader,
   HEADER_PATTERNS,
+  IDENTIFIER_HEADER,
   rankHeader,
 } from './header_vocabulary.ts';
 
@@ -50,9 +52,17 @@ export function inferDateOrder(column: ColumnProfile, file: FileConventions): Da
 export function inferFieldType(column: ColumnProfile): FieldType {
   if (DATE_ORDERS.some((order) => isReadable(column.dates[order]))) return 'date';
   if (isReadable(column.dates.numeric) && isDateHeader(column.header)) return 'date';
-  const isCode = rankHeader(column.header, HEADER_PATTERNS.barcode) >= 0;
   const isNumeric = DECIMAL_MARKS.some((mark) => isReadable(column.numbers[mark]));
-  return isNumeric && !isCode ? 'number' : 'string';
+  return isNumeric && !isCodeColumn(column) ? 'number' : 'string';
+}
+
+function isCodeColumn({ header, numbers }: ColumnProfile): boolean {
+  const words = foldHeader(header);
+  const isDotted = numbers['.'].decimalCount > 0;
+  return (
+    rankHeader(header, HEADER_PATTERNS.barcode) >= 0 ||
+    (isDotted && (IDENTIFIER_HEADER.test(words) || DOTTED_CODE_HEADER.test(words)))
+  );
 }
 
 /** Whether the column says yes or no: in words, or as 1 and 0 under a header such as "Own". */

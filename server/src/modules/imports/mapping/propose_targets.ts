@@ -7,6 +7,7 @@ import {
   HEADER_PATTERNS,
   LOCATION_PATTERNS,
   rankHeader,
+  THEME_PATTERNS,
 } from './header_vocabulary.ts';
 import { isFlagColumn } from './infer_type.ts';
 import { getLabelKey } from './labels.ts';
@@ -45,11 +46,9 @@ export function proposeTargets(
   // A status column is stored as a field, so an earlier import has already created that field.
   const status = rankColumns(HEADER_PATTERNS.status, [...columns]).find(isStatusColumn);
   assignTarget('status', status);
-  // Beside a status, a count that is mostly 0 is one that the exporting app's user never kept up.
-  const isHeldColumn = (column: ColumnProfile): boolean =>
-    isReadable(column.quantities) &&
-    (!status || column.quantities.positiveCount * 2 >= context.rowCount);
-  const heldColumns = rankColumns(HEADER_PATTERNS.quantityHeld).filter(isHeldColumn);
+  const heldColumns = rankColumns(HEADER_PATTERNS.quantityHeld).filter((column) =>
+    isReadable(column.quantities),
+  );
   assignTarget(
     'quantityHeld',
     heldColumns.find(isFlagColumn),
@@ -83,7 +82,10 @@ export function proposeTargets(
     listFreeColumns()
       .filter((column) => rankHeader(column.header, patterns) >= 0 && isContainerColumn(column))
       .sort((a, b) => compareLevels(a, b, patterns));
-  const hierarchies = [levels, rankLevels(LOCATION_PATTERNS), rankLevels(CATEGORY_PATTERNS)];
+  const classifications = [CATEGORY_PATTERNS, THEME_PATTERNS]
+    .map(rankLevels)
+    .sort((a, b) => b.length - a.length);
+  const hierarchies = [levels, rankLevels(LOCATION_PATTERNS), ...classifications];
   assignTarget('container', ...(hierarchies.find((hierarchy) => hierarchy.length > 0) ?? []));
   return targets;
 }

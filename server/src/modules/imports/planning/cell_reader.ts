@@ -1,4 +1,4 @@
-import { stripBarcodeSeparators } from '../../../domain/barcodes.ts';
+import { parseBarcode, stripBarcodeSeparators } from '../../../domain/barcodes.ts';
 import type { ImportNoteCode } from '../../../domain/import_notes.ts';
 import * as limits from '../../../domain/limits.ts';
 import type { Field, FieldType, FieldValue } from '../../../domain/model.ts';
@@ -19,8 +19,10 @@ export interface MappedColumn {
   rule: ColumnRule;
   field: Field | undefined;
   isFlag: boolean;
-  /** Whether a blank cell means a quantity of 0 instead of the default. */
-  isBlankZero: boolean;
+  /** Whether the header says that it counts what is held, as "Owned copies" does and "Qty" does not. */
+  isOwnership: boolean;
+  /** Whether fewer than half of its filled cells hold a quantity above 0. */
+  isMostlyZero: boolean;
 }
 
 /** What a spreadsheet leaves of a long code that it took for a number. */
@@ -48,14 +50,16 @@ export class CellReader {
   }
 
   readValue(type: FieldType): FieldValue | undefined {
-    if (type === 'string') return this.limitLength(this.text, limits.MAX_STRING_VALUE_LENGTH);
+    if (type === 'string')
+      return this.limitLength(this.text, limits.MAX_STRING_VALUE_LENGTH, 'text_too_long');
     if (type === 'date') return this.readDate();
     const reading = readNumberCell(this.cell, this.column.rule.decimalMark ?? '.');
     return reading?.value ?? this.refuse('invalid_number');
   }
 
   readQuantity(): number | undefined {
-    if (this.text === '') return this.column.isBlankZero ? 0 : undefined;
+    const { isFlag, isOwnership } = this.column;
+    if (this.text === '') return isFlag || isOwnership ? 0 : undefined;
     const quantity = readQuantityCell(this.cell, this.column.rule.decimalMark ?? '.');
     return quantity !== null && quantity <= limits.MAX_QUANTITY
       ? quantity
@@ -70,13 +74,21 @@ export class CellReader {
   readBarcode(): string | undefined {
     if (isEmptyMarker(this.cell)) return this.addNote('empty_marker');
     if (SCIENTIFIC_NOTATION.test(this.text)) return this.addNote('damaged_barcode');
-    const code = stripBarcodeSeparators(this.text.replace(/^['[]|(\.0|\])$/g, ''));
-    return this.limitLength(code, limits.MAX_BARCODE_LENGTH) || undefined;
+    return this.limitLength(this.getCode(), limits.MAX_BARCODE_LENGTH) || undefined;
+  }
+
+  /** Unlike `readBarcode`, this takes only an EAN, UPC or ISBN with a valid check digit, and adds no note. */
+  readProductCode(): string | undefined {
+    return parseBarcode(this.getCode()).isValid ? this.getCode() : undefined;
   }
 
   readWebAddress(): string | undefined {
     if (!isWebAddress(this.text)) return this.refuse('invalid_address');
     return this.limitLength(this.text, limits.MAX_URL_LENGTH);
+  }
+
+  private getCode(): string {
+    return stripBarcodeSeparators(this.text.replace(/^['[]|(\.0|\])$/g, ''));
   }
 
   private readDate(): string | undefined {
@@ -89,8 +101,12 @@ export class CellReader {
     return reading.value;
   }
 
-  private limitLength(text: string, maxLength: number): string | undefined {
-    return exceedsLength(text, maxLength) ? this.addNote('value_too_long') : text;
+  private limitLength(
+    text: string,
+    maxLength: number,
+    code: ImportNoteCode = 'value_too_long',
+  ): string | undefined {
+    return exceedsLength(text, maxLength) ? this.addNote(code) : text;
   }
 
   private refuse(code: ImportNoteCode): undefined {

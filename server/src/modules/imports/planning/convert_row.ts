@@ -3,6 +3,7 @@ import type { FieldValues } from '../../../domain/model.ts';
 import { normalizeTags } from '../../../domain/tags.ts';
 import { exceedsLength, truncateText } from '../../../domain/text.ts';
 import { COLUMN_TARGETS } from '../mapping/column_rule.ts';
+import { HEADER_PATTERNS, rankHeader } from '../mapping/header_vocabulary.ts';
 import type { NoteLog } from '../notes.ts';
 import type { TableRow } from '../tables/table.ts';
 import { CellReader, type MappedColumn, type ReadersByTarget } from './cell_reader.ts';
@@ -38,6 +39,8 @@ export function createRowConverter(
     ]),
   ) as ReadersByTarget;
 
+  const otherCodeReaders = listOtherCodeReaders(readers);
+
   return (row) => {
     for (const reader of allReaders) reader.moveTo(row);
     const fullName = readFilled(readers.name, (reader) => reader.text).join(' ');
@@ -62,12 +65,21 @@ export function createRowConverter(
       path: readLists(readers.container, limits.MAX_CONTAINER_NAME_LENGTH),
       qtyHeld,
       qtyWanted,
-      barcode: readFilled(readers.barcode, (reader) => reader.readBarcode())[0],
+      barcode:
+        readFilled(readers.barcode, (reader) => reader.readBarcode())[0] ??
+        readFilled(otherCodeReaders, (reader) => reader.readProductCode())[0],
       imageUrl: readFilled(readers.imageUrl, (reader) => reader.readWebAddress())[0],
       tags,
       fieldValues: readFieldValues(allReaders),
     };
   };
+}
+
+/** Beside a column for one kind of code, such as EAN, a field such as UPC fills its blank cells. */
+function listOtherCodeReaders(readers: ReadersByTarget): CellReader[] {
+  const isCodeKind = ({ column }: CellReader): boolean =>
+    rankHeader(column.title, HEADER_PATTERNS.barcode) > 0;
+  return readers.barcode.some(isCodeKind) ? readers.field.filter(isCodeKind) : [];
 }
 
 function readFilled<Value>(

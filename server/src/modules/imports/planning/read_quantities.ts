@@ -6,18 +6,25 @@ interface Quantities {
   qtyWanted: number | undefined;
 }
 
-/** Beside a status, the count is that of whatever the status says: three held, or three wanted. */
+/**
+ * Beside a status, a plain count is that of whatever the status says: three held, or three wanted.
+ * A count of owned copies is always held; if it is mostly 0, the status says that one is held.
+ */
 export function readQuantities(readers: ReadersByTarget): Quantities {
   const count = readHeldCount(readers.quantityHeld);
   const qtyWanted = readLargest(readers.quantityWanted);
   const [status] = readers.status;
+  const ownershipReaders = readers.quantityHeld.filter(({ column }) => column.isOwnership);
+  const isZeroUnset = ownershipReaders.some(({ column }) => column.isMostlyZero && !column.isFlag);
   switch (status?.column.rule.statuses.find(({ value }) => value === status.text)?.meaning) {
     case 'wanted':
+      if (count && ownershipReaders.length > 0)
+        return { qtyHeld: count, qtyWanted: qtyWanted ?? 0 };
       return { qtyHeld: 0, qtyWanted: qtyWanted || count || 1 };
     case 'neither':
       return { qtyHeld: 0, qtyWanted: qtyWanted ?? 0 };
     case 'held':
-      return { qtyHeld: count ?? 1, qtyWanted: qtyWanted ?? 0 };
+      return { qtyHeld: isZeroUnset ? count || 1 : (count ?? 1), qtyWanted: qtyWanted ?? 0 };
     case undefined:
       return { qtyHeld: count, qtyWanted };
   }

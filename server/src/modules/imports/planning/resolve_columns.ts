@@ -52,9 +52,15 @@ export function resolveColumns(
       else if (field.type !== getFieldType(rule)) addNote('field_type_mismatch');
     }
     checkReading(profile, rule, addNote);
-    const isFlag = isFlagColumn(profile);
-    const isBlankZero = isFlag || OWNERSHIP_HEADER.test(foldHeader(profile.header));
-    columns.push({ index, title, rule, field, isFlag, isBlankZero });
+    columns.push({
+      index,
+      title,
+      rule,
+      field,
+      isFlag: isFlagColumn(profile),
+      isOwnership: OWNERSHIP_HEADER.test(foldHeader(profile.header)),
+      isMostlyZero: profile.quantities.positiveCount * 2 < profile.filledCount,
+    });
   }
 
   if (!columns.some(({ rule }) => rule.target === 'name')) notes.add('name_column_required');

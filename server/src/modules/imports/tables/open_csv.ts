@@ -92,6 +92,7 @@ async function* readRows(
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new ImportError('unclosed_quote', { rowNumber: parser.info.records + 1 });
+    const code = error.code === 'CSV_MAX_RECORD_SIZE' ? 'row_too_long' : 'unclosed_quote';
+    throw new ImportError(code, { rowNumber: parser.info.records + 1 });
   }
 }
