@@ -5,7 +5,7 @@ import { parseEnvironment, serverEnvironmentSchema } from '../src/config.ts';
 import { openDatabase } from '../src/database/connection.ts';
 import { migrateDatabase } from '../src/database/migrations.ts';
 import type { MailMessage } from '../src/integrations/mailer.ts';
-import { serve } from '../src/serve.ts';
+import { runServer } from '../src/run_server.ts';
 import { createDatabase, DEFAULT_DATABASE_URL } from './databases.ts';
 import { buildDevApp, type DevApp } from './dev_app.ts';
 import { DEMO_EMAIL, seedDemoData } from './seed/seed.ts';
@@ -24,7 +24,7 @@ function printMail({ to, subject, text }: MailMessage): void {
   console.log(`\nMail to ${to}: ${subject}\n${text}`);
 }
 
-async function seed({ app, standIns }: DevApp): Promise<void> {
+async function seedDatabase({ app, standIns }: DevApp): Promise<void> {
   const demo = await seedDemoData(app.context);
   if (demo) {
     for (const areaStandIns of Object.values(standIns))
@@ -45,7 +45,7 @@ await runCommand(async () => {
     settings: { publicUrl, storageDirectory: environment.STORAGE_DIRECTORY },
     onMail: printMail,
   });
-  if (environment.SEED) await seed(devApp);
-  await serve(devApp.app, { host: environment.HOST, port: environment.PORT });
+  if (environment.SEED) await seedDatabase(devApp);
+  await runServer(devApp.app, { host: environment.HOST, port: environment.PORT });
   console.log(`Server listening at ${publicUrl}`);
 });

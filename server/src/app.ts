@@ -41,6 +41,10 @@ export function buildApp(dependencies: Dependencies): App {
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
   registerRequestLog(app);
+  // A phone's HTTP cache would keep private responses on disk after a sign-out.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   registerAuthentication(app, context);
   app.register(swagger, OPENAPI_OPTIONS);
 

@@ -8,7 +8,7 @@ import { createMediaIntegrations } from './integrations/media.ts';
 import { createSharingIntegrations } from './integrations/sharing.ts';
 import { createTransferIntegrations } from './integrations/transfer.ts';
 import { SIGN_IN_LIMITS } from './modules/auth/sign_in_codes.ts';
-import { serve } from './serve.ts';
+import { runServer } from './run_server.ts';
 
 await runCommand(async () => {
   const environment = parseEnvironment(serverEnvironmentSchema, process.env);
@@ -31,5 +31,5 @@ await runCommand(async () => {
     ...createSharingIntegrations(process.env, core),
     ...createTransferIntegrations(process.env),
   });
-  await serve(app, { host: environment.HOST, port: environment.PORT });
+  await runServer(app, { host: environment.HOST, port: environment.PORT });
 });

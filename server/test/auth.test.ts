@@ -172,3 +172,9 @@ describe('sessions', () => {
     expect(JSON.stringify(await server.database.select().from(sessions))).not.toContain(token);
   });
 });
+
+test('forbids caching a response of the API', async () => {
+  const user = await createUser(server);
+
+  expect((await user.request('GET', '/me')).headers['cache-control']).toBe('no-store');
+});

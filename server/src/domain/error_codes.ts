@@ -35,9 +35,3 @@ export const ERROR_STATUSES = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
-
-export interface ErrorBody {
-  code: ErrorCode;
-  message: string;
-  details?: Record<string, unknown>;
-}

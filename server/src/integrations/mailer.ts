@@ -21,7 +21,13 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async send(message) {
-      await transport.sendMail({ from, ...message });
+      try {
+        await transport.sendMail({ from, ...message });
+      } catch (error) {
+        // A refusal quotes the address, and errors reach the log and the job table.
+        const { message: reason } = error as Error;
+        throw new Error(reason.replaceAll(message.to, 'recipient'), { cause: error });
+      }
     },
   };
 }

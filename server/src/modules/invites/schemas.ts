@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, idSchema } from '../../http/schemas.ts';
 
-export const inviteSchema = z
+const inviteSchema = z
   .object({ id: z.string(), email: z.string(), createdAt: z.string() })
   .meta({ id: 'Invite' });
 export type PendingInvite = z.infer<typeof inviteSchema>;

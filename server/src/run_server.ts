@@ -7,7 +7,7 @@ import { startJobRunner } from './jobs/runner.ts';
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 /** Listens and runs jobs. On SIGINT or SIGTERM, it finishes the requests and jobs in progress. */
-export async function serve(app: App, address: { host: string; port: number }): Promise<void> {
+export async function runServer(app: App, address: { host: string; port: number }): Promise<void> {
   await requireMigratedDatabase(app.context.database);
   const runner = await startJobRunner(app.context);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: app.log }, async ({ err }) => {
