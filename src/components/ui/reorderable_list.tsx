@@ -29,6 +29,8 @@ interface ReorderableListProps<Row> extends Omit<
   /** `afterId` is the key of the preceding row, or `null` for the first position. */
   onReorder: (id: string, afterId: string | null) => void;
   renderItem: (row: Row, dragHandle: ReactNode) => ReactElement | null;
+  /** Replaces `onScroll`, which the list uses for dragging. */
+  onScrollOffsetChange?: (offset: number) => void;
   /** Omits the drag handles. */
   disabled?: boolean;
 }
