@@ -48,7 +48,8 @@ export type RootStackParams = {
     rejectedChangeId?: string;
   };
   Search: CollectionParams & { preset?: SearchPreset };
-  Restock: CollectionParams;
+  /** Without `containerId`, the whole collection. */
+  Restock: CollectionParams & { containerId?: string };
 
   SyncStatus: undefined;
   Tags: CollectionParams;
