@@ -112,14 +112,19 @@ const TABLES = `
  * `new`, `removeRow` reads `old`, and an update runs both when one of `columns` changes.
  */
 function defineTriggers(name: string, columns: string[], addRow: string, removeRow: string): string {
-  const hasChanged = ['deleted_at', ...columns]
-    .map((column) => `old.${column} IS NOT new.${column}`)
-    .join(' OR ');
+  const watchedColumns = ['deleted_at', ...columns];
+  const update = `UPDATE OF ${watchedColumns.join(', ')} ON items`;
+  const hasChanged = watchedColumns.map((column) => `old.${column} IS NOT new.${column}`).join(' OR ');
+  // In one trigger, `addRow` would follow a read of its own table and so need a temporary table.
   return `
-    CREATE TRIGGER ${name}_insert AFTER INSERT ON items BEGIN ${addRow}; END;
-    CREATE TRIGGER ${name}_delete AFTER DELETE ON items BEGIN ${removeRow}; END;
-    CREATE TRIGGER ${name}_update AFTER UPDATE ON items WHEN ${hasChanged}
-      BEGIN ${removeRow}; ${addRow}; END;
+    CREATE TRIGGER ${name}_insert AFTER INSERT ON items
+      WHEN new.deleted_at IS NULL BEGIN ${addRow}; END;
+    CREATE TRIGGER ${name}_delete AFTER DELETE ON items
+      WHEN old.deleted_at IS NULL BEGIN ${removeRow}; END;
+    CREATE TRIGGER ${name}_before_update BEFORE ${update}
+      WHEN old.deleted_at IS NULL AND (${hasChanged}) BEGIN ${removeRow}; END;
+    CREATE TRIGGER ${name}_after_update AFTER ${update}
+      WHEN new.deleted_at IS NULL AND (${hasChanged}) BEGIN ${addRow}; END;
   `;
 }
 
@@ -127,7 +132,7 @@ const VALUE_TRIGGERS = defineTriggers(
   'item_values',
   ['field_values'],
   `INSERT INTO item_values SELECT key, new.row_id, value, new.folded_values ->> fullkey
-    FROM json_each(new.field_values) WHERE new.deleted_at IS NULL`,
+    FROM json_each(new.field_values)`,
   `DELETE FROM item_values
     WHERE item_row_id = old.row_id AND field_id IN (SELECT key FROM json_each(old.field_values))`,
 );
@@ -136,7 +141,7 @@ const TAG_TRIGGERS = defineTriggers(
   'item_tags',
   ['tag_keys'],
   `INSERT INTO item_tags SELECT new.collection_id, key, new.row_id, value
-    FROM json_each(new.tag_keys) WHERE new.deleted_at IS NULL`,
+    FROM json_each(new.tag_keys)`,
   `DELETE FROM item_tags WHERE collection_id = old.collection_id AND item_row_id = old.row_id
     AND tag_key IN (SELECT key FROM json_each(old.tag_keys))`,
 );
@@ -145,8 +150,7 @@ const TOTAL_TRIGGERS = defineTriggers(
   'container_totals',
   ['container_id', 'qty_held', 'qty_wanted'],
   `INSERT INTO container_totals
-    SELECT new.container_id, new.collection_id, 1, new.qty_held, new.qty_wanted > new.qty_held
-    WHERE new.deleted_at IS NULL
+    VALUES (new.container_id, new.collection_id, 1, new.qty_held, new.qty_wanted > new.qty_held)
     ON CONFLICT (container_id) DO UPDATE SET
       item_count = item_count + 1,
       piece_count = piece_count + excluded.piece_count,
@@ -155,7 +159,7 @@ const TOTAL_TRIGGERS = defineTriggers(
       item_count = item_count - 1,
       piece_count = piece_count - old.qty_held,
       restock_count = restock_count - (old.qty_wanted > old.qty_held)
-    WHERE container_id = old.container_id AND old.deleted_at IS NULL`,
+    WHERE container_id = old.container_id`,
 );
 
 export const CATALOGUE_MIGRATION = TABLES + VALUE_TRIGGERS + TAG_TRIGGERS + TOTAL_TRIGGERS;

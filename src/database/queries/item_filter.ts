@@ -58,11 +58,14 @@ function matchField(filter: FieldFilter): SQL {
   return filter.kind === 'empty' ? sql`${ROW_ID} NOT IN ${rowIds}` : sql`${ROW_ID} IN ${rowIds}`;
 }
 
-function matchTag(collectionId: string, tag: string): SQL {
-  return sql`${ROW_ID} IN (
-    SELECT item_row_id FROM item_tags
-    WHERE collection_id = ${collectionId} AND tag_key = ${getTagKey(tag)}
-  )`;
+/** Intersecting first leaves one lookup for each scanned item, however many tags there are. */
+function matchTags(collectionId: string, tags: string[]): SQL {
+  const selects = tags.map(
+    (tag) => sql`
+      SELECT item_row_id FROM item_tags
+      WHERE collection_id = ${collectionId} AND tag_key = ${getTagKey(tag)}`,
+  );
+  return sql`${ROW_ID} IN (${sql.join(selects, sql` INTERSECT `)})`;
 }
 
 function matchRestock(collectionId: string): SQL {
@@ -75,7 +78,7 @@ function matchRestock(collectionId: string): SQL {
 export function matchFilter(collectionId: string, filter: ItemFilter): SQL | undefined {
   const { createdRange } = filter;
   return and(
-    ...filter.tags.map((tag) => matchTag(collectionId, tag)),
+    filter.tags.length > 0 ? matchTags(collectionId, filter.tags) : undefined,
     ...filter.fields.map(matchField),
     filter.needsRestock ? matchRestock(collectionId) : undefined,
     createdRange && gte(items.createdAt, createdRange.start),

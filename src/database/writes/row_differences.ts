@@ -1,6 +1,6 @@
 import type { RowEntry } from './row_set';
 
-export interface RowDifference<Row> extends RowEntry<Row> {
+export interface RowDifference<Row> extends Omit<RowEntry<Row>, 'base'> {
   /** The properties that differ, if the row exists both before and after. */
   properties: (keyof Row & string)[];
 }
@@ -28,11 +28,11 @@ export function findDifferences<Row>(
   entries: readonly RowEntry<Row>[],
   properties: readonly (keyof Row & string)[],
 ): RowDifference<Row>[] {
-  return entries.flatMap((entry) => {
-    const { stored, current } = entry;
+  return entries.flatMap(({ id, stored, current }) => {
     if (stored === current) return [];
-    if (!stored || !current) return [{ ...entry, properties: [] }];
+    if (!stored || !current) return { id, stored, current, properties: [] };
     const changedProperties = listChangedProperties(stored, current, properties);
-    return changedProperties.length > 0 ? [{ ...entry, properties: changedProperties }] : [];
+    if (changedProperties.length === 0) return [];
+    return { id, stored, current, properties: changedProperties };
   });
 }

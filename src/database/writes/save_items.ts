@@ -5,14 +5,28 @@ import type { Field, Item } from '@domain/model';
 import type { Queryable } from '../database';
 import { itemColumns, items, itemValues } from '../schema/catalogue';
 import { serverSnapshots } from '../schema/sync';
-import { insertRows, isOneOf, updateRows } from './bulk_statements';
-import { DERIVATION_SOURCES, DERIVED_ITEM_PROPERTIES, deriveItemColumns } from './derived_columns';
+import {
+  type ColumnSource,
+  insertColumns,
+  isOneOf,
+  listColumnSources,
+  updateColumns,
+} from './bulk_statements';
+import { FIELD_INPUTS, listDerivedSources } from './derived_columns';
 import type { RowDifference } from './row_differences';
 
 export const ITEM_PROPERTIES = Object.keys(itemColumns) as (keyof Item)[];
 
 /** Bounds the memory that recomputing a large collection needs. */
 const RECOMPUTE_BATCH_SIZE = 5000;
+
+/** The columns of `properties`, and the derived columns that depend on them. */
+function listItemSources(
+  properties: readonly (keyof Item)[],
+  fields: readonly Field[],
+): ColumnSource<Item>[] {
+  return [...listColumnSources<Item>(properties), ...listDerivedSources(properties, fields)];
+}
 
 /** An update sets only the columns that differ, so SQLite leaves the other indexes alone. */
 async function updateItems(
@@ -21,23 +35,14 @@ async function updateItems(
   fields: readonly Field[],
 ): Promise<void> {
   const changedProperties = new Set<keyof Item>();
-  const plainItems: Item[] = [];
-  const derivedItems: Item[] = [];
+  const changedItems: Item[] = [];
   for (const { stored, current, properties } of differences) {
     if (!stored || !current) continue;
     for (const property of properties) changedProperties.add(property);
-    const needsDerivation = properties.some((property) => DERIVATION_SOURCES.includes(property));
-    (needsDerivation && current.deletedAt === null ? derivedItems : plainItems).push(current);
+    changedItems.push(current);
   }
-
-  const properties = Array.from(changedProperties);
-  await updateRows(transaction, items, properties, plainItems);
-  await updateRows(
-    transaction,
-    items,
-    [...properties, ...DERIVED_ITEM_PROPERTIES],
-    derivedItems.map((item) => ({ ...item, ...deriveItemColumns(item, fields) })),
-  );
+  const sources = listItemSources(Array.from(changedProperties), fields);
+  await updateColumns(transaction, items, sources, changedItems);
 }
 
 export async function saveItems(
@@ -48,10 +53,8 @@ export async function saveItems(
   const removedIds = differences.filter(({ current }) => !current).map(({ id }) => id);
   if (removedIds.length > 0) await transaction.delete(items).where(isOneOf(items.id, removedIds));
 
-  const newItems = differences.flatMap(({ stored, current }) =>
-    !stored && current ? { ...current, ...deriveItemColumns(current, fields) } : [],
-  );
-  await insertRows(transaction, items, [...ITEM_PROPERTIES, ...DERIVED_ITEM_PROPERTIES], newItems);
+  const newItems = differences.flatMap(({ stored, current }) => (stored ? [] : (current ?? [])));
+  await insertColumns(transaction, items, listItemSources(ITEM_PROPERTIES, fields), newItems);
   await updateItems(transaction, differences, fields);
 }
 
@@ -70,8 +73,7 @@ export async function recomputeItems(
       .where(and(eq(itemValues.fieldId, fieldId), gt(itemValues.itemRowId, lastRowId)))
       .orderBy(asc(itemValues.itemRowId))
       .limit(RECOMPUTE_BATCH_SIZE);
-    const derivedRows = batch.map((item) => ({ id: item.id, ...deriveItemColumns(item, fields) }));
-    await updateRows(transaction, items, DERIVED_ITEM_PROPERTIES, derivedRows);
+    await updateColumns(transaction, items, listDerivedSources(FIELD_INPUTS, fields), batch);
     lastRowId = batch[RECOMPUTE_BATCH_SIZE - 1]?.rowId;
   }
 }

@@ -24,6 +24,11 @@ export function getPositionAfter(revision: number): FeedPosition {
   return { revision, id: MAX_ID };
 }
 
+/** Whether every row of `revision` and of earlier ones has been sent. */
+export function isPastRevision(position: FeedPosition, revision: number): boolean {
+  return position.revision > revision || (position.revision === revision && position.id === MAX_ID);
+}
+
 export function encodeCursor(cursor: Cursor): string {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }

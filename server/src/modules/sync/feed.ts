@@ -1,12 +1,14 @@
 import { type Database, readSnapshot } from '../../database/connection.ts';
 import { authorize } from '../collections/access.ts';
-import { selectCollection, selectEpoch } from '../collections/reading.ts';
-import { encodeCursor, getPositionAfter, resolveCursor } from './cursor.ts';
+import { selectCollection } from '../collections/reading.ts';
+import { encodeCursor, getPositionAfter, isPastRevision, resolveCursor } from './cursor.ts';
+import { selectFeedHead } from './feed_statements.ts';
 import {
   readChangedContainers,
   readChangedFields,
   readChangedItems,
   readTombstones,
+  type TablePage,
 } from './feed_tables.ts';
 
 export interface FeedRequest {
@@ -16,6 +18,8 @@ export interface FeedRequest {
   /** Rows per table. */
   limit: number;
 }
+
+const NO_CHANGES: TablePage<never> = { rows: [], deletions: [], nextPosition: null };
 
 /**
  * Adds `items` to `page` without parsing them. Encoding them one by one is faster than joining
@@ -40,12 +44,16 @@ export function readFeedPage(database: Database, request: FeedRequest): Promise<
   const { userId, collectionId, limit } = request;
   return readSnapshot(database, async (snapshot) => {
     const access = await authorize(snapshot, userId, collectionId, 'view');
-    const epoch = await selectEpoch(snapshot);
+    const [head] = await selectFeedHead(snapshot).execute({ collectionId });
+    if (!head) throw new Error('server_state is empty; run the migrations.');
+    const { epoch } = head;
     const cursor = resolveCursor(request.cursor, access, epoch);
     const query = { snapshot, access, cursor, limit };
-    const containers = await readChangedContainers(query);
-    const items = await readChangedItems(query);
-    const tombstones = await readTombstones(query);
+    const hasChanges = (table: 'containers' | 'items' | 'tombstones'): boolean =>
+      !isPastRevision(cursor[table], head[table]);
+    const containers = hasChanges('containers') ? await readChangedContainers(query) : NO_CHANGES;
+    const items = hasChanges('items') ? await readChangedItems(query) : NO_CHANGES;
+    const tombstones = hasChanges('tombstones') ? await readTombstones(query) : NO_CHANGES;
     const tables = [containers, items, tombstones];
 
     const { revision, itemCount, restoredRevision, restoredUpdatedAt } = access.collection;
@@ -53,7 +61,7 @@ export function readFeedPage(database: Database, request: FeedRequest): Promise<
     const page = {
       collection: await selectCollection(snapshot, collectionId, userId),
       role: access.role,
-      fields: await readChangedFields(query),
+      fields: head.fields > cursor.fieldRevision ? await readChangedFields(query) : [],
       containers: containers.rows,
       deletions: tables.flatMap((table) => table.deletions),
       cursor: encodeCursor({

@@ -1,6 +1,12 @@
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { defineStatement, UNNAMED } from '../../database/connection.ts';
-import { containers, fieldDefs, items, tombstones } from '../../database/schema/index.ts';
+import {
+  containers,
+  fieldDefs,
+  items,
+  serverState,
+  tombstones,
+} from '../../database/schema/index.ts';
 import { fieldColumns } from '../fields/reading.ts';
 import { buildItemJson, VIEWER_PLACEHOLDERS } from '../items/item_json.ts';
 
@@ -17,6 +23,28 @@ function isAfterPosition(table: typeof items | typeof containers | typeof tombst
 function isRelevant(table: typeof items | typeof containers): SQL {
   return sql`(${isMember} or ${table.deletedAt} is null or ${table.revision} > ${sql.placeholder('firstRevision')})`;
 }
+
+function selectLatestRevision(
+  table: typeof fieldDefs | typeof containers | typeof items | typeof tombstones,
+): SQL<number> {
+  return sql`coalesce((select max(revision) from ${table} where collection_id = ${collectionId}), 0)`.mapWith(
+    Number,
+  );
+}
+
+/** The epoch, and each table's latest revision, which saves a query of every unchanged table. */
+export const selectFeedHead = defineStatement((executor) =>
+  executor
+    .select({
+      epoch: serverState.epoch,
+      fields: selectLatestRevision(fieldDefs),
+      containers: selectLatestRevision(containers),
+      items: selectLatestRevision(items),
+      tombstones: selectLatestRevision(tombstones),
+    })
+    .from(serverState)
+    .prepare('select_feed_head'),
+);
 
 export const selectChangedFields = defineStatement((executor) =>
   executor
