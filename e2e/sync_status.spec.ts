@@ -136,7 +136,8 @@ test('puts a container at the top level when its move formed a cycle', async ({
 
   await device.tap('1 change needs your attention.');
   await device.tap(/^Move the container “Box”/);
-  await device.tap('Put it at the top level');
+  await device.tap('Choose another container');
+  await tapInSheet(device, 'Move here');
 
   await expect(device.getText('Nothing is waiting')).toBeVisible();
 });

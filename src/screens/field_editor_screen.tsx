@@ -5,23 +5,42 @@ import { MAX_FIELDS_PER_COLLECTION } from '@domain/limits';
 import { ManagedCollection } from '@/components/collections/managed_collection';
 import type { CollectionProps } from '@/components/containers/collection_loader';
 import { FieldList } from '@/components/field_editor/field_list';
-import { useFieldEditor } from '@/components/field_editor/use_field_editor';
+import {
+  type FieldDraft,
+  getFieldDraftKey,
+  useFieldEditor,
+} from '@/components/field_editor/use_field_editor';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { showErrorToast } from '@/components/ui/toast';
+import { type Draft, useDraft } from '@/hooks/use_draft';
 import type { ScreenProps } from '@/navigation/screen_props';
 
 export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>): ReactElement {
   return (
     <ManagedCollection collectionId={route.params.collectionId}>
-      {(props) => <FieldEditorContent {...props} />}
+      {(props) => <DraftLoader {...props} />}
     </ManagedCollection>
   );
 }
 
-function FieldEditorContent({ collection, fields }: CollectionProps): ReactElement {
-  const editor = useFieldEditor(collection.id);
+function DraftLoader(props: CollectionProps): ReactElement {
+  const storedDraft = useDraft<FieldDraft>(getFieldDraftKey(props.collection.id));
+  if (!storedDraft.isLoaded) return <Screen />;
+  return <FieldEditorContent {...props} storedDraft={storedDraft} />;
+}
+
+interface FieldEditorContentProps extends CollectionProps {
+  storedDraft: Draft<FieldDraft>;
+}
+
+function FieldEditorContent({
+  collection,
+  fields,
+  storedDraft,
+}: FieldEditorContentProps): ReactElement {
+  const editor = useFieldEditor(collection.id, storedDraft);
 
   function addField(): void {
     if (fields.length < MAX_FIELDS_PER_COLLECTION) void editor.addField();

@@ -25,6 +25,17 @@ test('restores the session and its queue without a network', async () => {
   expect(await getState().countUnsentChanges()).toBe(1);
 });
 
+test('restores the session on a full disk', async () => {
+  const services = createTestServices();
+  await signInWithUnsentChange(services);
+  jest.spyOn(services.settingsStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+  const { getState } = createAuthStore(services);
+
+  await getState().restore();
+
+  expect(getState().status).toBe('signedIn');
+});
+
 test('does not use a session with another server', async () => {
   const services = createTestServices();
   await signInWithUnsentChange(services);
@@ -69,4 +80,14 @@ test('deletes the account’s data at sign-out', async () => {
 
   expect(cleanUp).toHaveBeenCalledTimes(1);
   expect(await getState().countUnsentChanges()).toBe(0);
+});
+
+test('ignores a profile update that arrives after sign-out', async () => {
+  const getState = await signInWithUnsentChange();
+  const { session } = getState();
+  await getState().signOut();
+
+  await session?.updateUser({ ...TEST_USER, displayName: 'Samira' });
+
+  expect(getState().status).toBe('signedOut');
 });

@@ -50,8 +50,11 @@ export function createAuthStore(services: Services): StoreApi<AuthState> {
       current.renew(credentials);
 
       const { database, api: sessionApi, engine, onSignOut } = current;
-      const updateUser = (newUser: User): Promise<void> =>
-        get().completeSignIn({ token: sessionApi.getToken() ?? token, user: newUser });
+      async function updateUser(newUser: User): Promise<void> {
+        // A profile's response can arrive after sign-out, and must not sign the user in again.
+        if (current?.database !== database) return;
+        await get().completeSignIn({ token: sessionApi.getToken() ?? token, user: newUser });
+      }
       set({
         status: 'signedIn',
         session: { user, database, api: sessionApi, engine, onSignOut, updateUser },

@@ -10,6 +10,7 @@ import type { TestDevice } from './test_device';
 interface RenderedCollection {
   services: FakeServices;
   device: TestDevice;
+  collectionId: string;
 }
 
 /** Starts the offline app on the root container of a collection that holds `content`. */
@@ -20,5 +21,5 @@ export async function renderCollection(content: CollectionContent): Promise<Rend
   await storeCollection(device, { ...content, id });
   await renderApp(services, `/c/${id}`);
   await screen.findByRole('button', { name: 'More' });
-  return { services, device };
+  return { services, device, collectionId: id };
 }

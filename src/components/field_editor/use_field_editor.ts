@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { Field } from '@domain/model';
@@ -13,6 +13,7 @@ import { pickChangedProperties } from '@/hooks/changed_properties';
 import { createIssueResolver } from '@/hooks/issue_resolver';
 import { useChangeFieldType } from '@/hooks/use_change_field_type';
 import { useReader } from '@/hooks/use_database_query';
+import type { Draft } from '@/hooks/use_draft';
 import { useFormatters } from '@/hooks/use_formatters';
 import { useServices } from '@/hooks/use_services';
 import type { FieldDefinition } from '@/templates/templates';
@@ -28,6 +29,15 @@ const NEW_FIELD: FieldDefinition = {
 
 /** The field in the form, with the properties that it had when it was opened. */
 type OpenField = FieldDefinition & { id: string; isNew?: boolean };
+
+export interface FieldDraft {
+  openField: OpenField;
+  values: FieldDefinition;
+}
+
+export function getFieldDraftKey(collectionId: string): string {
+  return `field:${collectionId}`;
+}
 
 export interface FieldEditor {
   form: UseFormReturn<FieldDefinition>;
@@ -47,19 +57,40 @@ function getProperties(field: FieldDefinition): FieldProperties {
   return { label: field.label.trim(), format, mandatory, showInList, searchable };
 }
 
-export function useFieldEditor(collectionId: string): FieldEditor {
+function getFormValues(field: FieldDefinition | null | undefined): FieldDefinition {
+  return field ? { type: field.type, ...getProperties(field) } : NEW_FIELD;
+}
+
+export function useFieldEditor(collectionId: string, storedDraft: Draft<FieldDraft>): FieldEditor {
+  const { draft, saveDraft, clearDraft } = storedDraft;
+  const submitOptions = { draftKey: getFieldDraftKey(collectionId) };
   const { createId } = useServices();
   const { formatCount } = useFormatters();
   const reader = useReader();
   const { saveChange } = useChangeActions(collectionId);
   const changeFieldType = useChangeFieldType(collectionId);
-  const form = useForm({ defaultValues: NEW_FIELD, resolver });
-  const [openField, setOpenField] = useState<OpenField | null>(null);
+  const form = useForm({ defaultValues: getFormValues(draft?.openField), resolver });
+  const [openField, setOpenField] = useState(draft?.openField ?? null);
   const { isDirty, isSubmitting } = form.formState;
-  useUnsavedChangesGuard(isDirty);
+  useUnsavedChangesGuard(isDirty, clearDraft);
+
+  const storeInput = useEffectEvent((values: FieldDefinition) => {
+    if (openField) void saveDraft({ openField, values });
+  });
+
+  useEffect(() => {
+    if (draft) form.reset(draft.values, { keepDefaultValues: true });
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ type, values }) => {
+        if (type === 'change') storeInput(values);
+      },
+    });
+  }, [form, draft]);
 
   function showField(field: OpenField | null): void {
-    form.reset(field ? { type: field.type, ...getProperties(field) } : NEW_FIELD);
+    form.reset(getFormValues(field));
+    void clearDraft();
     setOpenField(field);
   }
 
@@ -67,11 +98,8 @@ export function useFieldEditor(collectionId: string): FieldEditor {
     const { id } = field;
     const { type } = values;
     if (field.isNew) {
-      return saveChange({
-        kind: 'field.create',
-        id,
-        properties: { ...getProperties(values), type },
-      });
+      const properties = { ...getProperties(values), type };
+      return saveChange({ kind: 'field.create', id, properties }, undefined, submitOptions);
     }
     const refusal = type === field.type ? null : await changeFieldType(id, type);
     if (refusal) {
@@ -80,7 +108,7 @@ export function useFieldEditor(collectionId: string): FieldEditor {
     }
     const properties = pickChangedProperties(getProperties(field), getProperties(values));
     if (Object.keys(properties).length === 0) return true;
-    return saveChange({ kind: 'field.update', id, properties });
+    return saveChange({ kind: 'field.update', id, properties }, undefined, submitOptions);
   }
 
   async function switchToField(nextField: OpenField | null): Promise<void> {

@@ -3,10 +3,15 @@ import { showErrorToast, showToast } from '@/components/ui/toast';
 import type { Change } from '@/database/change';
 import { useServices } from '@/hooks/use_services';
 import { useSubmitChange } from '@/hooks/use_submit_change';
+import type { SubmitOptions } from '@/sync/queue/enqueue';
 
 interface ChangeActions {
   /** Resolves to whether `change` was saved. A failure is shown as a toast. */
-  saveChange: (change: Change, successMessage?: string) => Promise<boolean>;
+  saveChange: (
+    change: Change,
+    successMessage?: string,
+    options?: SubmitOptions,
+  ) => Promise<boolean>;
   /** Saves the deletion that `createChange` returns, then shows `message` with Undo. */
   deleteWithUndo: (
     createChange: (deletionId: string) => Change,
@@ -19,9 +24,9 @@ export function useChangeActions(collectionId: string): ChangeActions {
   const submit = useSubmitChange();
   const { createId } = useServices();
 
-  const saveChange: ChangeActions['saveChange'] = async (change, successMessage) => {
+  const saveChange: ChangeActions['saveChange'] = async (change, successMessage, options) => {
     try {
-      await submit(collectionId, change);
+      await submit(collectionId, change, options);
     } catch (error) {
       showErrorToast(describeError(error));
       return false;

@@ -13,7 +13,9 @@ import { describeIssue } from '@domain/validation_issue';
 
 import type { BulkEdit } from './use_bulk_edit';
 
-function ValueForm({ field, bulkEdit }: { field: Field; bulkEdit: BulkEdit }): ReactElement {
+type FieldEdit = Pick<BulkEdit, 'countText' | 'applyAction'>;
+
+function ValueForm({ field, bulkEdit }: { field: Field; bulkEdit: FieldEdit }): ReactElement {
   const locale = useInputLocale();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: '' } });
   const { countText, applyAction } = bulkEdit;
@@ -69,7 +71,7 @@ function ValueForm({ field, bulkEdit }: { field: Field; bulkEdit: BulkEdit }): R
 
 interface BulkFieldFormProps {
   fields: Field[];
-  bulkEdit: BulkEdit;
+  bulkEdit: FieldEdit;
 }
 
 export function BulkFieldForm({ fields, bulkEdit }: BulkFieldFormProps): ReactElement {

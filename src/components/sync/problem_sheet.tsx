@@ -11,6 +11,7 @@ import { useProblemActions } from '@/hooks/use_sync_queue';
 import type { SyncProblem } from '@/sync/problems';
 
 import { ProblemDetails } from './problem_details';
+import { ProblemFixSheet } from './problem_fix_sheet';
 import { getProblemWording } from './problem_wording';
 import { useProblemFix } from './use_problem_fix';
 
@@ -25,24 +26,41 @@ export function ProblemSheet({ problem, onClose }: ProblemSheetProps): ReactElem
   const formatters = useFormatters();
   // A resolved problem stays visible while the sheet closes.
   const [shownProblem, setShownProblem] = useState(problem);
+  const [isFixing, setIsFixing] = useState(false);
   if (problem && problem !== shownProblem) setShownProblem(problem);
   if (!shownProblem) return null;
 
   const { title, explanation } = getProblemWording(shownProblem, formatters);
   return (
-    <Sheet
-      isOpen={problem !== undefined}
-      onClose={onClose}
-      title={title}
-      footer={<ProblemActions problem={shownProblem} onClose={onClose} />}
-    >
-      <Text color="textSecondary">{explanation}</Text>
-      <ProblemDetails problem={shownProblem} />
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={problem !== undefined}
+        onClose={onClose}
+        title={title}
+        footer={
+          <ProblemActions
+            problem={shownProblem}
+            onClose={onClose}
+            onFix={() => setIsFixing(true)}
+          />
+        }
+      >
+        <Text color="textSecondary">{explanation}</Text>
+        <ProblemDetails problem={shownProblem} />
+      </Sheet>
+      {shownProblem.type === 'rejected' && (
+        <ProblemFixSheet
+          key={shownProblem.id}
+          problem={shownProblem}
+          isOpen={isFixing}
+          onClose={() => setIsFixing(false)}
+        />
+      )}
+    </>
   );
 }
 
-async function runAction(action: () => Promise<unknown>): Promise<void> {
+async function runAction(action: () => unknown): Promise<void> {
   try {
     await action();
   } catch (error) {
@@ -50,13 +68,17 @@ async function runAction(action: () => Promise<unknown>): Promise<void> {
   }
 }
 
-function ProblemActions({
-  problem,
-  onClose,
-}: ProblemSheetProps & { problem: SyncProblem }): ReactElement {
+interface ProblemActionsProps {
+  problem: SyncProblem;
+  onClose: () => void;
+  /** Opens `ProblemFixSheet`. */
+  onFix: () => void;
+}
+
+function ProblemActions({ problem, onClose, onFix }: ProblemActionsProps): ReactElement {
   const formatters = useFormatters();
   const { retry, discard } = useProblemActions();
-  const fix = useProblemFix(problem);
+  const fix = useProblemFix(problem, onFix);
   const { retryLabel, discardLabel } = getProblemWording(problem, formatters);
   const retryVariant = problem.type === 'containerChanged' ? 'destructive' : 'primary';
 
