@@ -17,6 +17,12 @@ const documents: DocumentService = {
           name: file.name,
           byteCount: file.size,
           appendToForm: (form, fieldName) => form.append(fieldName, file),
+          async upload({ url, headers, fieldName, signal }) {
+            const form = new FormData();
+            form.append(fieldName, file);
+            const response = await fetch(url, { method: 'POST', headers, body: form, signal });
+            return { status: response.status, body: await response.text() };
+          },
           release() {},
         });
       };

@@ -55,3 +55,16 @@ export function parseResponse<Output>(schema: z.ZodType<Output>, body: unknown):
   if (!result.success) throw createNetworkError(`Unexpected response: ${result.error.message}`);
   return result.data;
 }
+
+/** Returns the JSON of a response that did not pass through axios, or throws its `ApiError`. */
+export function parseTextResponse(status: number, text: string): unknown {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw createNetworkError(`The response with status ${status} is not JSON.`);
+  }
+  if (status === 200) return json;
+  const { code, message, details } = parseResponse(errorBodySchema, json);
+  throw new ApiError(status, code, message, details);
+}

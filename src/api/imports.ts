@@ -5,7 +5,7 @@ import { formatMegabytes, MAX_BACKUP_BYTES } from '@domain/transfer_limits';
 import type { PickedFile } from '@/services/transfer_services';
 
 import type { ApiClient } from './api_client';
-import { ApiError } from './api_error';
+import { ApiError, createNetworkError, parseTextResponse } from './api_error';
 import type { RequestBody, ResponseBody } from './api_types';
 
 export type ImportDraft = ResponseBody<'post', '/imports'>;
@@ -25,27 +25,29 @@ export interface Upload {
 /** A preview reads every row of the file. */
 const PREVIEW_TIMEOUT_MS = 180_000;
 
-async function uploadFile<Body>(
+function assertFileSize(file: PickedFile, maxBytes: number): void {
+  if (file.byteCount <= maxBytes) return;
+  const value = formatMegabytes(maxBytes);
+  const message = describeImportNote({
+    code: 'too_large',
+    value,
+    count: 1,
+    column: '',
+    rowNumber: 0,
+  });
+  throw new ApiError(413, 'import_refused', message);
+}
+
+export async function uploadSpreadsheet(
   api: ApiClient,
-  route: string,
   { file, signal, onProgress }: Upload,
-  { maxBytes, query }: { maxBytes: number; query?: object },
-): Promise<Body> {
-  if (file.byteCount > maxBytes) {
-    const value = formatMegabytes(maxBytes);
-    const message = describeImportNote({
-      code: 'too_large',
-      value,
-      count: 1,
-      column: '',
-      rowNumber: 0,
-    });
-    throw new ApiError(413, 'import_refused', message);
-  }
+  collectionId?: string,
+): Promise<ImportDraft> {
+  assertFileSize(file, MAX_IMPORT_BYTES);
   const form = new FormData();
   file.appendToForm(form, 'file');
-  const response = await api.http.post<Body>(route, form, {
-    params: query,
+  const response = await api.http.post<ImportDraft>('/imports', form, {
+    params: { collectionId },
     // In React Native, axios would otherwise label the body as URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },
     // No limit suits every size and network, so the user cancels instead.
@@ -56,19 +58,20 @@ async function uploadFile<Body>(
   return response.data;
 }
 
-export function uploadSpreadsheet(
+/** An archive can exceed the phone's memory, so the file sends itself from disk. */
+export async function uploadBackup(
   api: ApiClient,
-  upload: Upload,
-  collectionId?: string,
-): Promise<ImportDraft> {
-  return uploadFile(api, '/imports', upload, {
-    maxBytes: MAX_IMPORT_BYTES,
-    query: { collectionId },
-  });
-}
-
-export function uploadBackup(api: ApiClient, upload: Upload): Promise<ImportState> {
-  return uploadFile(api, '/restores', upload, { maxBytes: MAX_BACKUP_BYTES });
+  { file, signal, onProgress }: Upload,
+): Promise<ImportState> {
+  assertFileSize(file, MAX_BACKUP_BYTES);
+  const url = `${api.serverUrl}/restores`;
+  const headers = api.getAuthorizationHeaders();
+  const { status, body } = await file
+    .upload({ url, headers, fieldName: 'file', signal, onProgress })
+    .catch((error: Error) => {
+      throw createNetworkError(error.message);
+    });
+  return parseTextResponse(status, body) as ImportState;
 }
 
 export function previewImport(

@@ -1,7 +1,24 @@
+export interface FileUploadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fieldName: string;
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress(progress: number): void;
+}
+
+export interface FileUploadResponse {
+  status: number;
+  body: string;
+}
+
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** iOS holds the whole form in memory while it is sent. */
   appendToForm(form: FormData, fieldName: string): void;
+  /** Posts the file from disk as the only part of a form. Resolves for every HTTP status. */
+  upload(request: FileUploadRequest): Promise<FileUploadResponse>;
   /** Deletes the picker's temporary copy. */
   release(): void;
 }

@@ -1,16 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { nativeDocuments } from './documents';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  Directory: jest.fn(() => ({ exists: false, create: jest.fn() })),
-  File: Object.assign(jest.fn(), { downloadFileAsync: jest.fn() }),
-}));
 
 const DOWNLOAD = {
   url: 'https://vitrine.test/export',
@@ -20,6 +15,9 @@ const DOWNLOAD = {
   signal: new AbortController().signal,
 };
 
+const downloadAsync = jest.fn();
+File.createDownloadTask = jest.fn().mockReturnValue({ downloadAsync });
+
 beforeEach(() => jest.mocked(shareAsync).mockClear());
 
 test('picks no file when the picker is closed', async () => {
@@ -28,29 +26,43 @@ test('picks no file when the picker is closed', async () => {
   expect(await nativeDocuments.pickFile()).toBeNull();
 });
 
-test('shares the downloaded file', async () => {
-  jest.mocked(File.downloadFileAsync).mockResolvedValue({ uri: 'file:///cache/Coins.csv' } as File);
+test('uploads a picked file under its original name', async () => {
+  const copy = new File(Paths.cache, 'random.zip');
+  copy.write('zip');
+  const assets = [{ uri: copy.uri, name: 'Coins.zip', lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  const upload = jest.spyOn(File.prototype, 'upload').mockImplementation();
+  const { url, headers, signal } = DOWNLOAD;
 
+  const file = await nativeDocuments.pickFile();
+  await file?.upload({ url, headers, signal, fieldName: 'file', onProgress: jest.fn() });
+
+  expect(upload.mock.contexts[0]).toHaveProperty('name', 'Coins.zip');
+  expect(upload).toHaveBeenCalledWith(
+    url,
+    expect.objectContaining({ headers, fieldName: 'file', uploadType: UploadType.MULTIPART }),
+  );
+});
+
+test('shares the downloaded file', async () => {
   await nativeDocuments.shareDownload(DOWNLOAD);
 
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/Coins.csv',
+    expect.stringMatching(/Coins\.csv$/),
     expect.objectContaining({ mimeType: 'text/csv' }),
   );
 });
 
+test('downloads to a name without brackets, which Android refuses in a file URI', async () => {
+  await nativeDocuments.shareDownload({ ...DOWNLOAD, fileName: 'Coins[old].csv' });
+
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/Coins\(old\)\.csv$/);
+});
+
 test('shares nothing when the download fails', async () => {
-  jest.mocked(File.downloadFileAsync).mockRejectedValue(new Error('status 403'));
+  downloadAsync.mockRejectedValueOnce(new Error('status 403'));
 
   await expect(nativeDocuments.shareDownload(DOWNLOAD)).rejects.toThrow('status 403');
 
   expect(shareAsync).not.toHaveBeenCalled();
-});
-
-test('downloads to a name without brackets, which Android refuses in a file URI', async () => {
-  jest.mocked(File.downloadFileAsync).mockResolvedValue({ uri: 'file:///cache/Coins.csv' } as File);
-
-  await nativeDocuments.shareDownload({ ...DOWNLOAD, fileName: 'Coins [old].csv' });
-
-  expect(File).toHaveBeenLastCalledWith(expect.anything(), 'Coins (old).csv');
 });

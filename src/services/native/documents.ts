@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { DocumentService } from '../transfer_services';
@@ -16,8 +16,17 @@ export const nativeDocuments: DocumentService = {
       name,
       byteCount: file.size,
       appendToForm(form, fieldName) {
-        // React Native streams a form part from the `uri` of a plain object.
+        // React Native reads a form part from the `uri` of a plain object.
         form.append(fieldName, { uri, name, type: 'application/octet-stream' } as unknown as Blob);
+      },
+      async upload({ url, onProgress, ...options }) {
+        // The part is named after the file, and the picker gives its copy a random name.
+        await file.move(new File(Paths.cache, toSafeFileName(name)), { overwrite: true });
+        return file.upload(url, {
+          ...options,
+          uploadType: UploadType.MULTIPART,
+          onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+        });
       },
       release() {
         if (file.exists) file.delete();
@@ -31,7 +40,8 @@ export const nativeDocuments: DocumentService = {
     if (directory.exists) directory.delete();
     directory.create();
     const destination = new File(directory, toSafeFileName(fileName));
-    const file = await File.downloadFileAsync(url, destination, { headers, signal });
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
+    // `downloadFileAsync` fails on Android after 10 s without data; a task allows 60 s.
+    await File.createDownloadTask(url, destination, { headers, signal }).downloadAsync();
+    await shareAsync(destination.uri, { mimeType, dialogTitle: fileName });
   },
 };

@@ -46,7 +46,7 @@ function openDirectory(directory: Directory): PhotoDirectory {
     },
     readDataUri: async (photoId) => `data:image/jpeg;base64,${await getFile(photoId).base64()}`,
     appendToForm(photoId, form, fieldName) {
-      // React Native streams a form part from the `uri` of a plain object.
+      // React Native reads a form part from the `uri` of a plain object.
       const { uri, name } = getFile(photoId);
       form.append(fieldName, { uri, name, type: 'image/jpeg' } as unknown as Blob);
     },
