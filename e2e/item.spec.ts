@@ -49,6 +49,20 @@ test('duplicates an item', async ({ account, openDevice }) => {
   ]);
 });
 
+test('moves an item into a container created in the picker', async ({ account, openDevice }) => {
+  await createThaler(account);
+  const device = await openDevice(account.email);
+  await openThaler(device);
+
+  await chooseFromMenu(device, 'Move');
+  await device.tap('New container');
+  await getInput(device, 'Name').fill('Austria');
+  await device.tap('Add');
+  await device.tap('Move here');
+
+  await expect(device.getText('Moved to Austria')).toBeVisible();
+});
+
 test('moves an item to another container', async ({ account, openDevice }) => {
   const collection = await createThaler(account);
   const austria = await account.createContainer(collection.id, { name: 'Austria' });

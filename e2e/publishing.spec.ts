@@ -59,7 +59,7 @@ test('a stranger sees what was published and no more', async ({ account, openDev
   await chooseFromMenu(owner, 'Publish');
   await owner.page.getByRole('switch', { name: 'Shelf' }).click();
   await owner.tap('Publish');
-  await expect(owner.getText(`“${name}” is now public.`)).toBeVisible();
+  await expect(owner.getText(`“${name}” is now public`)).toBeVisible();
 
   await openPublicCollection(stranger, name);
   await openItem(stranger, '5 Francs');

@@ -46,6 +46,23 @@ test('removes an item once +1 has covered its shortfall', async ({ account, open
   await expect(device.getText('Nothing to restock')).toBeVisible();
 });
 
+test('lists only the container that it is opened from', async ({ account, openDevice }) => {
+  const collection = await account.createCollection();
+  const france = await account.createContainer(collection.id, { name: 'France' });
+  await createItems(account, collection, [
+    { name: 'Sower', containerId: france.id, qtyWanted: 3 },
+    { name: 'Thaler', qtyWanted: 3 },
+  ]);
+  const device = await openDevice(account.email);
+  await device.open('Coins');
+  await device.open('France');
+
+  await device.tap('1 to restock');
+
+  await expect(device.getText('Restock France')).toBeVisible();
+  await expect(getItemNames(device)).toHaveText(['Sower']);
+});
+
 test('prints the list', async ({ account, openDevice }) => {
   await createShortage(account);
   const device = await openDevice(account.email);

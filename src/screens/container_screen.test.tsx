@@ -40,6 +40,17 @@ describe('ContainerScreen', () => {
     expect(await screen.findByText('Still downloading')).toBeOnTheScreen();
   });
 
+  it('browses the nested items of a container without direct items', async () => {
+    await renderCollection({
+      containers: [{ name: 'Austria' }],
+      items: [{ name: 'Thaler', containerId: 'Austria' }],
+    });
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Browse all items' }));
+
+    expect(await screen.findByText('Thaler')).toBeOnTheScreen();
+  });
+
   it('renders only the toggled row in selection mode', async () => {
     await renderCollection({ items });
     await userEvent.longPress(await screen.findByText('Ducat'));

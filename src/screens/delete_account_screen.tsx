@@ -34,7 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
     if (!isConfirmed) return;
     await deletion
       .mutateAsync()
-      .then(() => showToast('Your account was deleted.'), showSharingError);
+      .then(() => showToast('Your account was deleted'), showSharingError);
   }
 
   const footer = query.data && (

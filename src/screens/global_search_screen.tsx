@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { GlobalResults } from '@/components/global_search/global_results';
+import { SearchState } from '@/components/search/search_state';
 import { EmptyState } from '@/components/ui/empty_state';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
@@ -37,23 +38,27 @@ export function GlobalSearchScreen({
     if (results.length > 0) return <GlobalResults text={text} results={results} />;
     if (isDownloading) {
       return (
-        <EmptyState
-          illustration="clock"
-          title="No match so far"
-          message="Your collections are still downloading to this phone."
-        />
+        <SearchState>
+          <EmptyState
+            illustration="clock"
+            title="No match so far"
+            message="Your collections are still downloading to this phone."
+          />
+        </SearchState>
       );
     }
     return (
-      <EmptyState
-        illustration="search"
-        title="Not in your collections"
-        message={
-          parseBarcode(text).isValid
-            ? 'No item has this barcode. Try its name, in case it was added without one.'
-            : 'Check the spelling, or try fewer words.'
-        }
-      />
+      <SearchState>
+        <EmptyState
+          illustration="search"
+          title="Not in your collections"
+          message={
+            parseBarcode(text).isValid
+              ? 'No item has this barcode. Try its name, in case it was added without one.'
+              : 'Check the spelling, or try fewer words.'
+          }
+        />
+      </SearchState>
     );
   }
 
@@ -71,12 +76,14 @@ export function GlobalSearchScreen({
   return (
     <Screen header={header}>
       {text.trim() === '' ? (
-        <EmptyState
-          illustration="jar"
-          title="Do I already own this?"
-          message="Type a name or scan a barcode to look through all your collections, even offline."
-          action={scanAction}
-        />
+        <SearchState>
+          <EmptyState
+            illustration="jar"
+            title="Do I already own this?"
+            message="Type a name or scan a barcode to look through all your collections, even offline."
+            action={scanAction}
+          />
+        </SearchState>
       ) : (
         <QueryState query={query}>{renderResults}</QueryState>
       )}

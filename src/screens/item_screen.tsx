@@ -8,9 +8,9 @@ import {
 import { ItemDetails } from '@/components/items/item_details';
 import { ItemHeader } from '@/components/items/item_header';
 import { MissingItemState } from '@/components/items/missing_item_state';
+import { TrashedItemNotice } from '@/components/items/trashed_item_notice';
 import { useSyncRefreshControl } from '@/components/ui/refresh_control';
 import { Header } from '@/components/ui/header';
-import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query_state';
 import { ScrollScreen } from '@/components/ui/screen';
 import { useItem } from '@/hooks/use_items';
@@ -38,9 +38,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
     const header = canEdit ? <ItemHeader collection={collection} item={item} /> : <Header />;
     return (
       <ScrollScreen header={header} refreshControl={refreshControl}>
-        {item.deletedAt && (
-          <Notice tone="warning" icon="trash-can-outline" message="This item is in the trash." />
-        )}
+        {item.deletedAt && <TrashedItemNotice collection={collection} />}
         <ItemDetails collection={collection} fields={fields} item={item} canEdit={canEdit} />
       </ScrollScreen>
     );

@@ -95,7 +95,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
         {() => (
           <EmptyState
             illustration="lock"
-            title="Members only"
+            title="For members only"
             message="You are no longer a member of this collection."
           />
         )}

@@ -31,7 +31,7 @@ export function PasskeysScreen(): ReactElement {
       isLoading={registration.isPending}
       onPress={() =>
         registration.mutate(undefined, {
-          onSuccess: () => showToast('Passkey added.'),
+          onSuccess: () => showToast('Passkey added'),
           onError: showPasskeyError,
         })
       }

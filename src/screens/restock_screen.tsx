@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { CollectionLoader } from '@/components/containers/collection_loader';
 import { RestockView } from '@/components/restock/restock_view';
+import { ScopeLoader } from '@/components/scope/scope_loader';
 import type { ScreenProps } from '@/navigation/screen_props';
 
 export function RestockScreen({ route }: ScreenProps<'Restock'>): ReactElement {
+  const { collectionId, containerId = collectionId } = route.params;
   return (
-    <CollectionLoader collectionId={route.params.collectionId}>
-      {(props) => <RestockView {...props} />}
-    </CollectionLoader>
+    <ScopeLoader collectionId={collectionId} containerId={containerId}>
+      {(scope) => <RestockView {...scope} />}
+    </ScopeLoader>
   );
 }

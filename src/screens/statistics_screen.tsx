@@ -54,7 +54,11 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
   return (
     <ScopeLoader {...route.params}>
       {(scope) => (
-        <ScrollScreen header={<Header title="Statistics" actions={reportButton} />}>
+        <ScrollScreen
+          header={
+            <Header title="Statistics" actions={scope.container.itemCount > 0 && reportButton} />
+          }
+        >
           {renderStatistics(scope)}
         </ScrollScreen>
       )}

@@ -40,7 +40,7 @@ export function ExistingCollectionOptions({
       {hasPermission(collection.role, 'deleteCollection') && (
         <Card>
           <ListRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             title="Delete collection"
             isDestructive
             onPress={onDelete}

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

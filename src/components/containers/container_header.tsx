@@ -17,6 +17,8 @@ import { useCollectionMenuGroups } from './use_collection_menu_groups';
 interface ContainerHeaderProps {
   collection: LocalCollection;
   container: ContainerDetails;
+  /** While the list's heading is scrolled away, the header shows the container's name. */
+  isHeadingVisible: boolean;
   onSelectItems: () => void;
 }
 
@@ -29,6 +31,7 @@ function joinGroups(groups: SheetAction[][]): SheetAction[] {
 export function ContainerHeader({
   collection,
   container,
+  isHeadingVisible,
   onSelectItems,
 }: ContainerHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -54,11 +57,16 @@ export function ContainerHeader({
     onPress: () => setOpenMenu('collection'),
   };
 
+  function getTitle(): string | undefined {
+    if (!isHeadingVisible) return isRoot ? collection.name : container.name;
+    // The root container's heading is already the collection's name.
+    return isRoot ? undefined : collection.name;
+  }
+
   return (
     <>
       <Header
-        // The root container's heading is already the collection's name.
-        title={isRoot ? undefined : collection.name}
+        title={getTitle()}
         actions={
           <>
             <IconButton

@@ -27,6 +27,9 @@ import { useOpenContainer } from './use_open_container';
 /** A container with items shows this many rows of child containers until "Show all". */
 const COLLAPSED_ROW_COUNT = 3;
 
+/** The scroll offset at which the container's heading has left the screen. */
+const HEADING_END_OFFSET = 72;
+
 interface ContainerListProps {
   collection: LocalCollection;
   container: ContainerDetails;
@@ -38,6 +41,7 @@ interface ContainerListProps {
   toolbar: ReactElement;
   /** Follows the last row: an empty state or a skeleton. */
   footer: ReactElement | null;
+  onHeadingVisibilityChange: (isVisible: boolean) => void;
   onContainerLongPress?: (container: ChildContainer) => void;
 }
 
@@ -110,6 +114,10 @@ export function ContainerList(props: ContainerListProps): ReactElement {
     }
   }
 
+  function reportScrollOffset(offset: number): void {
+    props.onHeadingVisibilityChange(offset < HEADING_END_OFFSET);
+  }
+
   const overview = <ContainerOverview collection={collection} container={container} />;
   const listProps = {
     testID: 'container-list',
@@ -128,6 +136,7 @@ export function ContainerList(props: ContainerListProps): ReactElement {
         getLabel={({ name }) => name}
         disabled={isSelecting}
         windowSize={5}
+        onScrollOffsetChange={reportScrollOffset}
         onReorder={(id, afterId) => saveChange({ kind: 'item.reorder', id, afterId })}
         ListHeaderComponent={
           <>
@@ -155,6 +164,7 @@ export function ContainerList(props: ContainerListProps): ReactElement {
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={overview}
       refreshControl={refreshControl}
+      onScroll={({ nativeEvent }) => reportScrollOffset(nativeEvent.contentOffset.y)}
       // Anchoring would follow a row to its new index after a change of sort.
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -64,6 +64,7 @@ export function ContainerMenu({
           title={`Move “${container.name}”`}
           confirmLabel="Move here"
           collection={collection}
+          canAddContainer
           initialContainerId={parentId}
           excludedContainerId={container.id}
           disabledContainerId={parentId}

@@ -61,7 +61,11 @@ export function ContainerOverview({ collection, container }: ContainerOverviewPr
             {
               value: formatNumber(restockCount),
               label: 'to restock',
-              onPress: () => navigation.navigate('Restock', { collectionId: collection.id }),
+              onPress: () =>
+                navigation.navigate('Restock', {
+                  collectionId: collection.id,
+                  containerId: container.id,
+                }),
             },
           ]}
         />

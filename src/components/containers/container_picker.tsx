@@ -11,21 +11,25 @@ import { useChildContainers, useContainer } from '@/hooks/use_containers';
 import { useFormatters } from '@/hooks/use_formatters';
 import { spacing } from '@/theme/tokens';
 import type { Collection } from '@domain/model';
+import { getLevelLabel } from '@domain/tree';
 
 import { Breadcrumb } from './breadcrumb';
+import { useContainerActions } from './use_container_actions';
 
 interface ContainerPickerProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
   confirmLabel: string;
-  collection: Pick<Collection, 'id' | 'name'>;
+  collection: Pick<Collection, 'id' | 'name' | 'levelLabels'>;
   /** The container that the picker shows first. */
   initialContainerId: string;
   /** Hidden together with its descendants, so that a container cannot move into itself. */
   excludedContainerId?: string;
   /** Can be browsed but not confirmed, such as the current location of what is moved. */
   disabledContainerId?: string;
+  /** Offers to create a container inside the browsed one. */
+  canAddContainer?: boolean;
   /** The root container is reported with the collection's id and name. */
   onSelect: (container: PathEntry) => void;
 }
@@ -34,6 +38,7 @@ interface ContainerPickerProps {
 export function ContainerPicker(props: ContainerPickerProps): ReactElement {
   const { isOpen, onClose, collection, excludedContainerId } = props;
   const { formatCount } = useFormatters();
+  const { addContainer } = useContainerActions(collection.id);
   const [browsedId, setBrowsedId] = useState<string | null>(null);
   const requestedId = browsedId ?? props.initialContainerId;
   const { data: container } = useContainer(collection.id, requestedId);
@@ -46,6 +51,12 @@ export function ContainerPicker(props: ContainerPickerProps): ReactElement {
   function close(): void {
     onClose();
     setBrowsedId(null);
+  }
+
+  async function browseNewContainer(): Promise<void> {
+    const levelLabel = getLevelLabel(collection.levelLabels, path.length + 1);
+    const newId = await addContainer(containerId, levelLabel);
+    if (newId) setBrowsedId(newId);
   }
 
   function confirmSelection(): void {
@@ -81,6 +92,18 @@ export function ContainerPicker(props: ContainerPickerProps): ReactElement {
             onPress={() => setBrowsedId(item.id)}
           />
         )}
+        ListHeaderComponent={
+          props.canAddContainer ? (
+            <Button
+              variant="text"
+              size="compact"
+              icon="folder-plus-outline"
+              label="New container"
+              onPress={browseNewContainer}
+              style={styles.addButton}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           children && (
             <Text color="textSecondary" align="center" style={styles.empty}>
@@ -94,5 +117,6 @@ export function ContainerPicker(props: ContainerPickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  addButton: { alignSelf: 'flex-start', paddingLeft: 0 },
   empty: { padding: spacing.xl },
 });

@@ -19,11 +19,7 @@ interface ContainerToolsProps {
 export function ContainerTools({ onSelect, ...params }: ContainerToolsProps): ReactElement {
   const { navigate } = useNavigation();
   const tools: { label: string; icon: IconName; open: () => void }[] = [
-    {
-      label: 'Restock',
-      icon: 'cart-outline',
-      open: () => navigate('Restock', { collectionId: params.collectionId }),
-    },
+    { label: 'Restock', icon: 'cart-outline', open: () => navigate('Restock', params) },
     { label: 'Statistics', icon: 'chart-bar', open: () => navigate('Statistics', params) },
     { label: 'Report', icon: 'file-document-outline', open: () => navigate('Report', params) },
     { label: 'Labels', icon: 'qrcode', open: () => navigate('Labels', params) },

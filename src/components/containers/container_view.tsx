@@ -24,6 +24,7 @@ import { ContainerList } from './container_list';
 import { ContainerMenu } from './container_menu';
 import { ContainerPlaceholder } from './container_placeholder';
 import { ItemsToolbar } from './items_toolbar';
+import { NestedItemsButton } from './nested_items_button';
 
 interface ContainerViewProps extends CollectionProps {
   container: ContainerDetails;
@@ -43,6 +44,7 @@ export function ContainerView({
   const { selection, isSelecting } = useSelection(canEdit);
   const [filter, setFilter] = useItemFilter(fields, EMPTY_FILTER);
   const [childMenu, setChildMenu] = useState<{ child: ChildContainer; isOpen: boolean }>();
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
 
   const sort = resolveSort(storedSort, fields);
   const scope = { collectionId: collection.id, containerId: container.id, filter };
@@ -51,6 +53,7 @@ export function ContainerView({
 
   function renderPlaceholder(): ReactElement | null {
     if (container.directItemCount === 0) {
+      if (container.itemCount > 0) return <NestedItemsButton container={container} />;
       if (container.containerCount > 0) return null;
       return <ContainerPlaceholder collection={collection} container={container} />;
     }
@@ -63,9 +66,9 @@ export function ContainerView({
               collectionId={collection.id}
               illustration="search"
               title="No matching items"
-              message="Nothing in this container matches the filter."
+              message="Nothing in this container matches these filters."
               action={{
-                label: 'Clear filter',
+                label: 'Clear filters',
                 variant: 'secondary',
                 onPress: () => setFilter(EMPTY_FILTER),
               }}
@@ -82,6 +85,7 @@ export function ContainerView({
     <ContainerHeader
       collection={collection}
       container={container}
+      isHeadingVisible={isHeadingVisible}
       onSelectItems={() => selection.getState().select([])}
     />
   );
@@ -108,6 +112,7 @@ export function ContainerView({
               isReorderable={canEdit && sort.key === 'position' && layout === 'list'}
               isSelecting={isSelecting}
               footer={renderPlaceholder()}
+              onHeadingVisibilityChange={setIsHeadingVisible}
               onContainerLongPress={
                 canEdit ? (child) => setChildMenu({ child, isOpen: true }) : undefined
               }

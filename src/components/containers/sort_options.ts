@@ -26,7 +26,7 @@ export function listSortOptions(fields: readonly Field[]): SortOption[] {
       directionLabels: DIRECTION_LABELS[type],
     })),
     {
-      label: 'Date created',
+      label: 'Date added',
       sort: { key: 'createdAt', direction: 'descending' },
       directionLabels: dateLabels,
     },

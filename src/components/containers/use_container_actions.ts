@@ -12,8 +12,8 @@ import { validateContainer } from '@domain/validation';
 import { describeIssue } from '@domain/validation_issue';
 
 interface ContainerActions {
-  /** `levelLabel` names the kind of container, such as "Country". */
-  addContainer: (parentId: string, levelLabel: string | null) => Promise<void>;
+  /** `levelLabel` names the kind of container, such as "Country". Resolves to the new id. */
+  addContainer: (parentId: string, levelLabel: string | null) => Promise<string | null>;
   renameContainer: (container: PathEntry) => Promise<void>;
   moveContainer: (container: PathEntry, destination: PathEntry) => Promise<void>;
   /** Resolves to whether the container was deleted. */
@@ -49,11 +49,13 @@ export function useContainerActions(collectionId: string): ContainerActions {
         confirmLabel: 'Add',
         validate: validateName,
       });
-      if (name === null) return;
-      await saveChange(
-        { kind: 'container.create', id: createId(), properties: { parentId, name } },
+      if (name === null) return null;
+      const id = createId();
+      const isSaved = await saveChange(
+        { kind: 'container.create', id, properties: { parentId, name } },
         `Added “${name}”`,
       );
+      return isSaved ? id : null;
     },
 
     async renameContainer({ id, name: initialValue }) {

@@ -72,7 +72,7 @@ export function FieldForm({ editor }: { editor: FieldEditor }): ReactElement {
       <View style={styles.actions}>
         {!isNew && (
           <IconButton
-            icon="delete-outline"
+            icon="trash-can-outline"
             label="Delete field"
             color="error"
             onPress={editor.deleteOpenField}

@@ -17,7 +17,7 @@ export const FIELD_TYPE_DETAILS: Record<FieldType, FieldTypeDetails> = {
   number: {
     label: 'Number',
     sampleValue: 1234.5,
-    formatExamples: ['0.00', '#,##0', '{v} mm', '0.00 €'],
+    formatExamples: ['0.00', '#,##0', '{v} mm'],
     formatHint: '0.00 sets the decimals, #,##0 groups thousands.',
   },
   date: {

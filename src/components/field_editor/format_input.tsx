@@ -9,6 +9,8 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { FormTextField } from '@/components/ui/form_text_field';
 import { Text } from '@/components/ui/text';
 import { useInputLocale } from '@/hooks/use_input_locale';
+import { useServices } from '@/hooks/use_services';
+import { getCurrencyFormat } from '@/templates/currency_format';
 import type { FieldDefinition } from '@/templates/templates';
 import { createStyles } from '@/theme/create_styles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
@@ -19,9 +21,11 @@ import { FIELD_TYPE_DETAILS } from './field_types';
 export function FormatInput({ control }: { control: Control<FieldDefinition> }): ReactElement {
   const styles = useStyles();
   const locale = useInputLocale();
+  const currencyFormat = getCurrencyFormat(useServices().locale);
   const type = useWatch({ control, name: 'type' });
   const { value: format, onChange: setFormat } = useController({ control, name: 'format' }).field;
   const { sampleValue, formatExamples, formatHint } = FIELD_TYPE_DETAILS[type];
+  const examples = type === 'number' ? [currencyFormat, ...formatExamples] : formatExamples;
 
   return (
     <View style={styles.section}>
@@ -35,7 +39,7 @@ export function FormatInput({ control }: { control: Control<FieldDefinition> }):
         autoCorrect={false}
       />
       <ChipRow>
-        {formatExamples.map((example) => (
+        {examples.map((example) => (
           <Chip
             key={example}
             label={example}

@@ -8,7 +8,9 @@ import type { CollectionProps } from '@/components/containers/collection_loader'
 import { useItemDeletion } from '@/components/items/use_item_deletion';
 import { PhotoStrip } from '@/components/photos/photo_strip';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Header } from '@/components/ui/header';
+import { ListRow } from '@/components/ui/list_row';
 import { Notice } from '@/components/ui/notice';
 import { ScrollScreen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -145,12 +147,14 @@ export function ItemForm(props: ItemFormProps): ReactElement {
         />
       )}
       {canEdit && item && !item.deletedAt && (
-        <Button
-          variant="secondary"
-          icon="trash-can-outline"
-          label="Delete item"
-          onPress={() => deleteAndLeave(item)}
-        />
+        <Card>
+          <ListRow
+            icon="trash-can-outline"
+            title="Delete item"
+            isDestructive
+            onPress={() => deleteAndLeave(item)}
+          />
+        </Card>
       )}
     </ScrollScreen>
   );

@@ -50,6 +50,7 @@ export function LocationInput({
         title="Location"
         confirmLabel="Put it here"
         collection={collection}
+        canAddContainer
         initialContainerId={containerId}
         onSelect={({ id }) => onChange(id)}
       />
@@ -57,4 +58,4 @@ export function LocationInput({
   );
 }
 
-const styles = StyleSheet.create({ path: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ path: { flex: 1, marginVertical: spacing.sm } });

@@ -81,6 +81,7 @@ export function ItemHeader({ collection, item }: ItemHeaderProps): ReactElement 
         title={`Move “${item.name}”`}
         confirmLabel="Move here"
         collection={collection}
+        canAddContainer
         initialContainerId={item.containerId}
         disabledContainerId={item.containerId}
         onSelect={moveItem}

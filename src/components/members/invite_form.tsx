@@ -26,7 +26,7 @@ export function InviteForm({ collectionId }: { collectionId: string }): ReactEle
       onSuccess: (_, invitedEmail) => {
         // The user may already be typing the next address.
         setEmail((text) => (text.trim() === invitedEmail ? '' : text));
-        showToast(`Invitation sent to ${invitedEmail}.`);
+        showToast(`Invitation sent to ${invitedEmail}`);
       },
     });
   }

@@ -22,7 +22,7 @@ export function useLeavePrompt({ id, name }: Pick<Collection, 'id' | 'name'>): (
     try {
       await leaving.mutateAsync();
       navigation.dispatch(StackActions.popToTop());
-      showToast(`You left “${name}”.`);
+      showToast(`You left “${name}”`);
     } catch (error) {
       showSharingError(error);
     }

@@ -43,7 +43,7 @@ export function WatchButton({ collection: { id, isWatched } }: WatchButtonProps)
   async function toggleWatch(): Promise<void> {
     haptics.play('selection');
     await submit(id, { kind: 'collection.watch', id, isWatched: !isWatched });
-    if (isWatched) showToast('No longer watching.');
+    if (isWatched) showToast('No longer watching');
     else await confirmWatch(settings?.isEnabled ?? true);
   }
 

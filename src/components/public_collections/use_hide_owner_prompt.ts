@@ -26,6 +26,6 @@ export function useHideOwnerPrompt({
     navigation.dispatch(StackActions.popToTop());
     await hiding
       .mutateAsync(ownerId)
-      .then(() => showToast(`${ownerName} is hidden.`), showSharingError);
+      .then(() => showToast(`${ownerName} is hidden`), showSharingError);
   };
 }

@@ -50,7 +50,7 @@ export function PublishForm({ collection, fields }: PublishFormProps): ReactElem
   function publish(): void {
     publication.mutate(
       { isPublic: true, publicFieldIds: publicFields.map(({ id }) => id) },
-      createCallbacks(isPublic ? 'Changes saved.' : `“${collection.name}” is now public.`),
+      createCallbacks(isPublic ? 'Changes saved' : `“${collection.name}” is now public`),
     );
   }
 
@@ -64,7 +64,7 @@ export function PublishForm({ collection, fields }: PublishFormProps): ReactElem
     if (!isConfirmed) return;
     publication.mutate(
       { isPublic: false },
-      createCallbacks(`“${collection.name}” is private again.`),
+      createCallbacks(`“${collection.name}” is private again`),
     );
   }
 

@@ -8,6 +8,7 @@ import { useSyncRefreshControl } from '@/components/ui/refresh_control';
 import { SectionLabel } from '@/components/ui/section_label';
 import { SummaryStrip } from '@/components/ui/summary_strip';
 import { useBottomInset } from '@/components/ui/use_bottom_inset';
+import type { ItemScope } from '@/database/queries/conditions';
 import type { LocatedItem } from '@/database/queries/container_paths';
 import { formatPath } from '@/formatting/item_text';
 import { useFormatters } from '@/hooks/use_formatters';
@@ -17,9 +18,9 @@ import { hasPermission } from '@domain/roles';
 
 import { RestockRow } from './restock_row';
 
-function RestockSummary({ collectionId }: { collectionId: string }): ReactElement {
+function RestockSummary({ scope }: { scope: ItemScope }): ReactElement {
   const { formatNumber } = useFormatters();
-  const { itemCount, shortfall } = useRestockTotals(collectionId).data ?? {};
+  const { itemCount, shortfall } = useRestockTotals(scope).data ?? {};
   const format = (count?: number): string => (count === undefined ? '…' : formatNumber(count));
 
   return (
@@ -30,12 +31,13 @@ function RestockSummary({ collectionId }: { collectionId: string }): ReactElemen
           { value: format(shortfall), label: shortfall === 1 ? 'piece to find' : 'pieces to find' },
         ]}
       />
-      <DownloadNotice collectionId={collectionId} />
+      <DownloadNotice collectionId={scope.collectionId} />
     </View>
   );
 }
 
 interface RestockListProps extends CollectionProps {
+  scope: ItemScope;
   /** The items of each container are consecutive. */
   items: LocatedItem[];
   onEndReached: () => void;
@@ -44,6 +46,7 @@ interface RestockListProps extends CollectionProps {
 export function RestockList({
   collection,
   fields,
+  scope,
   items,
   onEndReached,
 }: RestockListProps): ReactElement {
@@ -71,7 +74,7 @@ export function RestockList({
           />
         </>
       )}
-      ListHeaderComponent={<RestockSummary collectionId={collection.id} />}
+      ListHeaderComponent={<RestockSummary scope={scope} />}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       refreshControl={refreshControl}
       onEndReached={onEndReached}

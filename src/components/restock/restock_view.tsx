@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { CollectionProps } from '@/components/containers/collection_loader';
 import { EmptyListState } from '@/components/items/empty_list_state';
 import { usePrint } from '@/components/items/use_print';
+import type { LoadedScope } from '@/components/scope/scope_loader';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon_button';
 import { QueryState } from '@/components/ui/query_state';
@@ -17,18 +17,19 @@ import { buildRestockSheet, buildRestockText } from '@/printing/item_sheets';
 
 import { RestockList } from './restock_list';
 
-export function RestockView({ collection, fields }: CollectionProps): ReactElement {
+export function RestockView({ collection, fields, container }: LoadedScope): ReactElement {
   const reader = useReader();
   const { system } = useServices();
   const printContext = usePrintContext(collection.name, fields);
-  const { query, items, loadMore } = useRestockList(collection.id);
+  const scope = { collectionId: collection.id, containerId: container.id };
+  const { query, items, loadMore } = useRestockList(scope);
   const { print, isPrinting } = usePrint(async () =>
-    buildRestockSheet(await readRestockItems(reader, collection.id), printContext),
+    buildRestockSheet(await readRestockItems(reader, collection.id, container.id), printContext),
   );
 
   async function shareList(): Promise<void> {
     try {
-      const allItems = await readRestockItems(reader, collection.id);
+      const allItems = await readRestockItems(reader, collection.id, container.id);
       await system.shareText(buildRestockText(allItems, printContext));
     } catch {
       showErrorToast('The list could not be shared. Try again, or print it.');
@@ -43,13 +44,21 @@ export function RestockView({ collection, fields }: CollectionProps): ReactEleme
   );
 
   return (
-    <Screen header={<Header title="Restock list" actions={actions} />}>
+    <Screen
+      header={
+        <Header
+          title={container.parentId === null ? 'Restock list' : `Restock ${container.name}`}
+          actions={actions}
+        />
+      }
+    >
       <QueryState query={query}>
         {() =>
           items.length > 0 ? (
             <RestockList
               collection={collection}
               fields={fields}
+              scope={scope}
               items={items}
               onEndReached={loadMore}
             />

@@ -43,7 +43,7 @@ export function ScopeLoader({
           {() => (
             <EmptyState
               illustration="trash"
-              title="Container deleted"
+              title="This container was deleted"
               message="A container in the trash can be restored from the collection’s menu."
             />
           )}

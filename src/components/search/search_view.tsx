@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import type { CollectionProps } from '@/components/containers/collection_loader';
 import { listFilterConditions } from '@/components/filters/filter_text';
@@ -30,6 +29,7 @@ import { hasPermission } from '@domain/roles';
 import { SearchChips } from './search_chips';
 import { toItemFilter } from './search_preset';
 import { SearchResults, TRUNCATION_NOTE } from './search_results';
+import { SearchState } from './search_state';
 
 interface SearchViewProps extends CollectionProps {
   preset?: SearchPreset;
@@ -87,21 +87,19 @@ export function SearchView({ collection, fields, preset }: SearchViewProps): Rea
       );
     }
     return (
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <SearchState>
         <EmptyListState
           collectionId={collectionId}
           illustration="search"
           title="No results"
-          message={
-            isNarrowed ? 'Nothing matches with these filters.' : 'Try fewer or shorter words.'
-          }
+          message={isNarrowed ? 'Nothing matches these filters.' : 'Try fewer or shorter words.'}
           action={
             isNarrowed
               ? { label: 'Clear filters', variant: 'secondary', onPress: clearFilters }
               : undefined
           }
         />
-      </ScrollView>
+      </SearchState>
     );
   }
 
@@ -151,13 +149,13 @@ export function SearchView({ collection, fields, preset }: SearchViewProps): Rea
         {isEnabled ? (
           <QueryState query={query}>{renderResults}</QueryState>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled">
+          <SearchState>
             <EmptyState
               illustration="search"
               title="Find an item"
               message="By its name, description, tags or fields."
             />
-          </ScrollView>
+          </SearchState>
         )}
       </ItemListProvider>
     </Screen>

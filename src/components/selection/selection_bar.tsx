@@ -96,6 +96,7 @@ export function SelectionBar({
         title={`Move ${countText}`}
         confirmLabel="Move here"
         collection={collection}
+        canAddContainer
         initialContainerId={containerId ?? collection.id}
         disabledContainerId={containerId}
         onSelect={({ id, name }) =>

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text_field';
+import { useBackAction } from '@/components/ui/use_back_action';
 import { useAuth } from '@/hooks/use_session';
 import { fonts } from '@/theme/tokens';
 
@@ -30,6 +31,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps): R
     onSuccess: () => onSignedIn?.(),
   });
   const resend = useMutation({ mutationFn: () => requestCode(email) });
+  useBackAction(onChangeEmail !== undefined, () => onChangeEmail?.());
 
   function submitCode(digits: string): void {
     if (digits.length < CODE_LENGTH) setIsCodeIncomplete(true);

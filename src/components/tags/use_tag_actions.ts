@@ -20,7 +20,7 @@ export function useTagActions(collectionId: string, tags: TagCount[]): TagAction
   async function mergeTag({ name, itemCount }: TagCount, target: TagCount): Promise<void> {
     const isConfirmed = await confirm({
       title: `Merge “${name}” into “${target.name}”?`,
-      message: `${formatCount(itemCount, 'item')} will be tagged “${target.name}” instead. This can’t be undone.`,
+      message: `${formatCount(itemCount, 'item')} will be tagged “${target.name}” instead. This cannot be undone.`,
       confirmLabel: 'Merge',
     });
     if (!isConfirmed) return;

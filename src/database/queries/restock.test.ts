@@ -35,10 +35,23 @@ describe('the restock list', () => {
   ])('reads the page at offset %i across container boundaries', async (offset, nextCursor) => {
     const { database } = await createDeviceWith(CONTENT);
 
-    const page = await readRestockPage(database.reader, COLLECTION_ID, offset, 2);
+    const page = await readRestockPage(database.reader, COLLECTION_ID, offset, { pageSize: 2 });
 
     expect(getNames(page.items)).toEqual(EXPECTED_NAMES.slice(offset, offset + 2));
     expect(page.nextCursor).toBe(nextCursor);
+  });
+
+  it('covers only the subtree of containerId', async () => {
+    const { database } = await createDeviceWith(CONTENT);
+
+    expect(getNames(await readRestockItems(database.reader, COLLECTION_ID, 'Shelf 2'))).toEqual([
+      'Oats',
+      'Rice',
+      'Tea',
+    ]);
+    expect(await readRestockTotals(database.reader, COLLECTION_ID, 'Shelf 2')).toMatchObject({
+      itemCount: 3,
+    });
   });
 
   it('totals the shortfall', async () => {

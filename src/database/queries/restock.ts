@@ -3,6 +3,7 @@ import { and, count, eq, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { itemColumns, items } from '../schema/catalogue';
 import { isOneOf } from '../writes/bulk_statements';
+import { isInScope } from './conditions';
 import { addPaths, type LocatedItem } from './container_paths';
 import { ITEM_PAGE_SIZE, type ItemPage } from './items';
 import { type ContainerItemCount, readContainersInTreeOrder } from './tree_order';
@@ -11,6 +12,12 @@ export interface RestockTotals {
   itemCount: number;
   shortfall: number;
   containerCount: number;
+}
+
+interface RestockPageOptions {
+  /** Limits the list to this container's subtree. */
+  containerId?: string;
+  pageSize?: number;
 }
 
 function needsRestock(collectionId: string): SQL | undefined {
@@ -43,10 +50,10 @@ export async function readRestockPage(
   reader: Queryable,
   collectionId: string,
   offset: number,
-  pageSize: number = ITEM_PAGE_SIZE,
+  { containerId = collectionId, pageSize = ITEM_PAGE_SIZE }: RestockPageOptions = {},
 ): Promise<ItemPage<LocatedItem, number>> {
   const end = offset + pageSize;
-  const containers = await readContainersInTreeOrder(reader, collectionId, 'restock_count');
+  const containers = await readContainersInTreeOrder(reader, containerId, 'restock_count');
   const { containerIds, skippedCount, totalCount } = findContainersInRange(containers, offset, end);
   const rows = await reader
     .select(itemColumns)
@@ -66,14 +73,19 @@ export async function readRestockPage(
 export async function readRestockItems(
   reader: Queryable,
   collectionId: string,
+  containerId?: string,
 ): Promise<LocatedItem[]> {
-  const page = await readRestockPage(reader, collectionId, 0, Number.MAX_SAFE_INTEGER);
+  const page = await readRestockPage(reader, collectionId, 0, {
+    containerId,
+    pageSize: Number.MAX_SAFE_INTEGER,
+  });
   return page.items;
 }
 
 export async function readRestockTotals(
   reader: Queryable,
   collectionId: string,
+  containerId?: string,
 ): Promise<RestockTotals> {
   const [totals] = await reader
     .select({
@@ -82,6 +94,6 @@ export async function readRestockTotals(
       containerCount: sql<number>`count(DISTINCT container_id)`,
     })
     .from(sql`items INDEXED BY items_to_restock`)
-    .where(needsRestock(collectionId));
+    .where(and(needsRestock(collectionId), isInScope({ collectionId, containerId })));
   return totals ?? { itemCount: 0, shortfall: 0, containerCount: 0 };
 }
