@@ -21,7 +21,7 @@ interface ContainerPickerProps {
   onClose: () => void;
   title: string;
   confirmLabel: string;
-  collection: Pick<Collection, 'id' | 'name' | 'levelLabels'>;
+  collection: PathEntry & Partial<Pick<Collection, 'levelLabels'>>;
   /** The container that the picker shows first. */
   initialContainerId: string;
   /** Hidden together with its descendants, so that a container cannot move into itself. */
@@ -54,7 +54,7 @@ export function ContainerPicker(props: ContainerPickerProps): ReactElement {
   }
 
   async function browseNewContainer(): Promise<void> {
-    const levelLabel = getLevelLabel(collection.levelLabels, path.length + 1);
+    const levelLabel = getLevelLabel(collection.levelLabels ?? [], path.length + 1);
     const newId = await addContainer(containerId, levelLabel);
     if (newId) setBrowsedId(newId);
   }

@@ -10,10 +10,9 @@ import { TagFilterChips } from '@/components/filters/tag_filter_chips';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import type { PathEntry } from '@/database/queries/container_paths';
 import { useTags } from '@/hooks/use_tags';
-import type { Collection } from '@domain/model';
 
 interface SearchChipsProps extends FilterControlProps {
-  collection: Collection;
+  collection: PathEntry;
   /** The searched container, or `null` for the whole collection. */
   scope: PathEntry | null;
   onScopeChange: (containerId: string) => void;
