@@ -8,6 +8,7 @@ import { getWorkspacePath } from '../../src/modules/imports/workspace.ts';
 import { startTestServer } from '../support/test_server.ts';
 import { createUser } from '../support/test_user.ts';
 import {
+  downloadExport,
   finishImport,
   importTable,
   listCollections,
@@ -54,6 +55,16 @@ describe('an import job', () => {
     const response = await user.request('POST', '/imports', form);
 
     expect(response.json()).toMatchObject({ collectionName: 'Münzen alt' });
+  });
+
+  it('keeps the order of rows across batches', async () => {
+    const user = await createUser(server);
+    const names = Array.from({ length: 600 }, (_, index) => `Coin ${600 - index}`);
+    const { collectionId } = await importTable(server, user, ['Name', ...names].join('\n'));
+
+    const csv = String(await downloadExport(user, collectionId, 'csv'));
+
+    expect(csv.match(/Coin \d+/g)).toEqual(names);
   });
 
   it('runs in another process than the one that received the file', async () => {

@@ -48,12 +48,7 @@ function serializeItemRows(write: Write, fields: Field[], batch: NewItem[]): str
   return JSON.stringify(rows);
 }
 
-async function prepareItemInsert(write: Write, batch: NewItem[], rowsJson: string): Promise<SQL> {
-  const allocatePosition = await createPositionAllocator(
-    write,
-    batch.map((item) => item.containerId),
-  );
-  const positions = batch.map((item) => item.position ?? allocatePosition(item.containerId));
+function buildItemInsert(write: Write, rowsJson: string, positions: number[]): SQL {
   return sql`
     insert into ${items} (
       collection_id, updated_by, revision, session_id,
@@ -96,6 +91,7 @@ export async function insertItemBatches(
   fields: Field[],
   batches: AsyncIterable<NewItem[]> | Iterable<NewItem[]>,
 ): Promise<void> {
+  const lastPositions = new Map<string, number | null>();
   let itemCount = 0;
   let maxItemLength = 0;
   let insertion: Promise<unknown> | undefined;
@@ -111,10 +107,12 @@ export async function insertItemBatches(
       await insertion;
       if (batch.length > 1) await discardCachedPlans(write.transaction);
       const tagInsert = await prepareTagInsert(write, batch);
-      const itemInsert = await prepareItemInsert(write, batch, rowsJson);
+      const containerIds = batch.map((item) => item.containerId);
+      const allocatePosition = await createPositionAllocator(write, containerIds, lastPositions);
+      const positions = batch.map((item) => item.position ?? allocatePosition(item.containerId));
       const statement = sql`
         with new_values as (${valueInsert}), new_tags as (${tagInsert}), new_photos as (${photoInsert})
-        ${itemInsert}`;
+        ${buildItemInsert(write, rowsJson, positions)}`;
       insertion = write.transaction.execute(statement).execute();
       // A failure surfaces at the next `await insertion`, and is not an unhandled rejection until then.
       insertion.catch(() => {});
