@@ -15,18 +15,13 @@ import {
 } from '../support/catalogue';
 import type { Device } from '../support/device';
 import { test } from '../support/fixtures';
-import { captureScreen, DEMO_EMAIL } from '../support/screenshots';
+import { captureScreen, DEMO_EMAIL, scrollDown } from '../support/screenshots';
 
 test.use({ isSeeded: true });
 
 async function captureSheet(device: Device, name: string): Promise<void> {
   await captureScreen(device, name);
   await device.getButton('Dismiss').click({ position: { x: 10, y: 10 } });
-}
-
-async function scrollDown({ page }: Device): Promise<void> {
-  await page.mouse.move(8, 400);
-  await page.mouse.wheel(0, 2000);
 }
 
 test('container', async ({ openDevice }) => {
@@ -78,7 +73,7 @@ test('item and editor', async ({ openDevice }) => {
   const device = await openDevice(DEMO_EMAIL);
   await device.open('Coins');
   await device.open('France');
-  await openItem(device, '2 Francs Sower');
+  await openItem(device, '20 Francs Rooster');
   await captureScreen(device, 'item');
   await device.tap('Edit item');
   await captureScreen(device, 'item_editor');
@@ -99,9 +94,11 @@ test('search and restock list', async ({ openDevice }) => {
   await device.open('Coins');
   await device.tap('Search');
   await captureScreen(device, 'search_start');
+  await searchFor(device, 'franc');
+  await captureScreen(device, 'search_results');
   await searchFor(device, 'mint');
   await getChip(device, 'silver').click();
-  await captureScreen(device, 'search_results');
+  await captureScreen(device, 'search_filtered');
   await searchFor(device, 'doubloon');
   await captureScreen(device, 'search_empty');
   await device.tap('Back');

@@ -1,12 +1,11 @@
 import { getInput } from '../support/catalogue';
 import { openCollectionMenuEntry } from '../support/editors';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, DEMO_EMAIL } from '../support/screenshots';
+import { captureScreen, DEMO_EMAIL, LONG_NAME } from '../support/screenshots';
 
 test.use({ isSeeded: true });
 
 const COVER_PHOTO_COUNT = 9;
-const LONG_NAME = 'Commemorative silver and gold coins of the Latin Monetary Union, 1865 to 1927';
 
 test('sign-in and an empty account', async ({ account, openDevice, server }) => {
   const device = await openDevice();

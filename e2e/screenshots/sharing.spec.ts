@@ -4,7 +4,7 @@ import { ApiAccount, createEmailAddress } from '../../test/support/api_account';
 import { chooseFromMenu, getInput, searchFor, tapInSheet } from '../support/catalogue';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, DEMO_EMAIL } from '../support/screenshots';
+import { captureScreen, DEMO_EMAIL, LONG_NAME } from '../support/screenshots';
 import {
   addVirtualAuthenticator,
   confirmDialog,
@@ -14,8 +14,6 @@ import {
 } from '../support/sharing';
 
 test.use({ isSeeded: true });
-
-const LONG_NAME = 'Commemorative and circulating coins of the Latin Monetary Union, 1865 to 1927';
 
 async function captureWhenVisible(
   device: Device,

@@ -1,10 +1,8 @@
 import { chooseFromMenu, readPrintedHtml, searchFor, tapInSheet } from '../support/catalogue';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, DEMO_EMAIL } from '../support/screenshots';
+import { captureScreen, DEMO_EMAIL, LONG_NAME } from '../support/screenshots';
 import { createCoins, deleteContainer, deleteItem, toggleSwitch } from '../support/tools';
-
-const LONG_NAME = 'Commemorative issues of the Austro-Hungarian Empire and its successor states';
 
 test.use({ isSeeded: true });
 
